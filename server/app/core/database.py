@@ -1,0 +1,39 @@
+"""Connections to PostgreSQL."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+import asyncpg
+from pydantic_core import from_json, to_json
+from sqlalchemy import make_url
+from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.core.settings import DatabaseSettings
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+
+@asynccontextmanager
+async def open_database(settings: DatabaseSettings) -> AsyncIterator[SessionFactory]:
+    engine = create_async_engine(
+        "postgresql+asyncpg://",
+        # asyncpg parses the URL itself, so libpq parameters such as sslmode work.
+        async_creator=lambda: asyncpg.connect(settings.database_url),
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        json_serializer=lambda value: to_json(value).decode(),
+        json_deserializer=from_json,
+        # Keeps list content out of logged exceptions.
+        hide_parameters=True,
+    )
+    try:
+        yield async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
+    finally:
+        await engine.dispose()
+
+
+def build_psycopg_url(database_url: str) -> str:
+    """Return the SQLAlchemy URL for synchronous clients: Alembic and Celery."""
+    url = make_url(database_url).set(drivername="postgresql+psycopg")
+    return url.render_as_string(hide_password=False)
