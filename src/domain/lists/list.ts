@@ -1,0 +1,34 @@
+import { createCollection } from "../records/collection";
+import type { ListHeader, ShoppingList } from "./types";
+
+export type ListProgress = {
+  openCount: number;
+  doneCount: number;
+  totalCount: number;
+  /** From 0 to 1; 0 for an empty list. */
+  doneFraction: number;
+};
+
+export function createEmptyList(header: ListHeader): ShoppingList {
+  return {
+    header,
+    items: createCollection(),
+    listStores: createCollection(),
+    isShared: false,
+    role: "owner",
+    outbox: [],
+    cursor: null,
+  };
+}
+
+export function getListProgress(list: ShoppingList): ListProgress {
+  const items = Object.values(list.items.records);
+  const totalCount = items.length;
+  const doneCount = items.filter((item) => item.checked).length;
+  return {
+    openCount: totalCount - doneCount,
+    doneCount,
+    totalCount,
+    doneFraction: totalCount === 0 ? 0 : doneCount / totalCount,
+  };
+}
