@@ -1,0 +1,5 @@
+import { openSettings } from "expo-linking";
+
+import type { PlatformDialogs } from "./PlatformDialogs";
+
+export const nativePlatformDialogs: PlatformDialogs = { openSettings };

@@ -1,0 +1,19 @@
+import { randomUUID } from "expo-crypto";
+
+import type { EditContext } from "@domain/records/types";
+
+import type { AppThunk } from "./reduxStore";
+
+/** Returns eight random hexadecimal digits. */
+export function createNonce(): string {
+  return randomUUID().slice(0, 8);
+}
+
+export function createEditContext(): AppThunk<EditContext> {
+  return () => ({
+    now: Date.now(),
+    nonce: createNonce(),
+    authorId: "",
+    createId: randomUUID,
+  });
+}

@@ -1,0 +1,25 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+import type { ShoppingList } from "@domain/lists/types";
+import { createCollection } from "@domain/records/collection";
+import type { Tombstone } from "@domain/records/types";
+
+import { storageLoaded } from "../storageStatus/storageStatusSlice";
+
+export const listsSlice = createSlice({
+  name: "lists",
+  initialState: createCollection<ShoppingList>(),
+  reducers: {
+    listChanged(state, { payload: list }: PayloadAction<ShoppingList>) {
+      state.records[list.header.id] = list;
+    },
+    listDeleted(state, { payload: tombstone }: PayloadAction<Tombstone>) {
+      delete state.records[tombstone.id];
+      state.tombstones[tombstone.id] = tombstone;
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(storageLoaded, (_, { payload }) => payload.lists),
+});
+
+export const { listChanged, listDeleted } = listsSlice.actions;

@@ -1,0 +1,58 @@
+import {
+  combineSlices,
+  configureStore,
+  type ListenerMiddlewareInstance,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from "@reduxjs/toolkit";
+
+import type { Services } from "@services/types";
+
+import { historySlice } from "./history/historySlice";
+import { listsSlice } from "./lists/listsSlice";
+import { settingsSlice } from "./settings/settingsSlice";
+import { storageStatusSlice } from "./storageStatus/storageStatusSlice";
+import { storesSlice } from "./stores/storesSlice";
+import { toastSlice } from "./toast/toastSlice";
+
+const rootReducer = combineSlices(
+  historySlice,
+  listsSlice,
+  settingsSlice,
+  storageStatusSlice,
+  storesSlice,
+  toastSlice,
+);
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppThunk<Return = void> = ThunkAction<
+  Return,
+  RootState,
+  Services,
+  UnknownAction
+>;
+export type AppListeners = ListenerMiddlewareInstance<
+  RootState,
+  AppDispatch,
+  Services
+>;
+export type ReduxStore = Store<RootState> & { dispatch: AppDispatch };
+
+export function createReduxStore(
+  services: Services,
+  listeners: AppListeners,
+): ReduxStore {
+  return configureStore({
+    reducer: rootReducer,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // Both checks walk every item of every list on each action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(listeners.middleware),
+  });
+}

@@ -1,0 +1,13 @@
+export const LIST_KEY_PREFIX = "punnet:list:";
+export const STORES_KEY = "punnet:stores";
+export const HISTORY_KEY = "punnet:history";
+export const SETTINGS_KEY = "punnet:settings";
+
+export function getListKey(listId: string): string {
+  return LIST_KEY_PREFIX + listId;
+}
+
+/** Returns the key that keeps the corrupt value found under `key` at time `now`. */
+export function getQuarantineKey(key: string, now: number): string {
+  return `punnet:quarantine:${now}:${key}`;
+}

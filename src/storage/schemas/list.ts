@@ -1,0 +1,53 @@
+import { z } from "zod";
+
+import type { ShoppingList } from "@domain/lists/types";
+import { UNITS } from "@domain/quantity/types";
+
+import {
+  createCollectionSchema,
+  createRecordSchema,
+  tombstoneSchema,
+} from "./records";
+import { storeSchema } from "./stores";
+
+const headerSchema = createRecordSchema({
+  name: z.string(),
+  icon: z.string(),
+  sortIndex: z.number(),
+});
+
+const itemSchema = createRecordSchema({
+  name: z.string(),
+  quantity: z.number(),
+  unit: z.enum(UNITS),
+  storeId: z.string().nullable(),
+  note: z.string().nullable(),
+  barcode: z.string().nullable(),
+  productId: z.string().nullable(),
+  checked: z.boolean(),
+  checkedAt: z.number().nullable(),
+  sortIndex: z.number(),
+  modifiedBy: z.string(),
+}).extend({ listId: z.string() });
+
+const outboxEntrySchema = z.object({
+  recordId: z.string(),
+  recordType: z.enum(["header", "item", "listStore"]),
+  changeTag: z.string(),
+  pendingOp: z.enum(["upsert", "delete"]),
+});
+
+const listSchema: z.ZodType<ShoppingList> = z.object({
+  header: headerSchema,
+  items: createCollectionSchema(itemSchema),
+  listStores: createCollectionSchema(
+    storeSchema.extend({ listId: z.string() }),
+  ),
+  isShared: z.boolean(),
+  role: z.enum(["owner", "participant"]),
+  outbox: z.array(outboxEntrySchema),
+  cursor: z.string().nullable(),
+});
+
+/** A deleted list leaves its tombstone under its key. */
+export const listOrTombstoneSchema = z.union([listSchema, tombstoneSchema]);
