@@ -1,0 +1,11 @@
+import type { PlatformDialogs } from "@services/platformDialogs/PlatformDialogs";
+
+function showDialog(description: string): void {
+  console.info(description);
+  window.alert(description);
+}
+
+export const browserPlatformDialogs: PlatformDialogs = {
+  openSettings: async () =>
+    showDialog("A phone would now open Punnet's page in Settings."),
+};

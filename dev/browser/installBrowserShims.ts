@@ -1,0 +1,77 @@
+import { TextInput } from "react-native";
+
+const MAX_TAP_DISTANCE = 10;
+const BLUR_SUPPRESSION_MS = 200;
+
+/** On a phone, pressing a button leaves the focused text field focused. */
+function preserveInputFocus(event: MouseEvent): void {
+  const isTyping = document.activeElement instanceof HTMLInputElement;
+  const isControl =
+    event.target instanceof Element &&
+    event.target.closest("button, [role=radio], [role=checkbox]") !== null;
+  if (isTyping && isControl) event.preventDefault();
+}
+
+/**
+ * react-native-web ignores `submitBehavior="submit"` and blurs the field from a
+ * zero-delay timer after Return. This disables `blur` until that timer has run.
+ */
+function suppressBlurAfterReturn({ key, target }: KeyboardEvent): void {
+  if (key !== "Enter" || !(target instanceof HTMLInputElement)) return;
+  const ignoreBlur = (): void => {};
+  target.blur = ignoreBlur;
+  setTimeout(() => {
+    if (target.blur === ignoreBlur) Reflect.deleteProperty(target, "blur");
+  }, BLUR_SUPPRESSION_MS);
+}
+
+/** On a phone, a swipe cancels the press under it. A browser still sends a click. */
+function cancelClickAfterSwipe(pointerDown: PointerEvent): void {
+  const cancelDistantClick = (click: MouseEvent): void => {
+    const distance = Math.hypot(
+      click.x - pointerDown.x,
+      click.y - pointerDown.y,
+    );
+    if (click.detail > 0 && distance > MAX_TAP_DISTANCE)
+      click.stopPropagation();
+  };
+  document.addEventListener("click", cancelDistantClick, { capture: true });
+  document.addEventListener(
+    "pointerdown",
+    () =>
+      document.removeEventListener("click", cancelDistantClick, {
+        capture: true,
+      }),
+    { capture: true, once: true },
+  );
+}
+
+/** A browser scrolls even a clipping view to reveal a focused field, which displaces an opening sheet. */
+function resetSheetContainerScroll({ target }: Event): void {
+  if (target instanceof Element && target.querySelector("[role=dialog]"))
+    target.scrollTop = 0;
+}
+
+/** Makes react-native-web behave like a phone where the app depends on the difference. */
+export function installBrowserShims(): void {
+  document.addEventListener("mousedown", preserveInputFocus, { capture: true });
+  document.addEventListener("keydown", suppressBlurAfterReturn, {
+    capture: true,
+  });
+  document.addEventListener("pointerdown", cancelClickAfterSwipe, {
+    capture: true,
+  });
+  document.addEventListener("scroll", resetSheetContainerScroll, {
+    capture: true,
+  });
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: TextInput.State.currentlyFocusedField.bind(
+      TextInput.State,
+    ),
+  });
+
+  const style = document.createElement("style");
+  style.textContent =
+    "input { outline: none } body { user-select: none } * { scrollbar-width: none }";
+  document.head.append(style);
+}

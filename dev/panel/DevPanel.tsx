@@ -1,0 +1,63 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { reloadAppAsync } from "expo";
+import type { ReactElement } from "react";
+import { Modal, ScrollView, StyleSheet } from "react-native";
+
+import { Button } from "@components/buttons/Button";
+import { MENU_ROW_INSET, MenuRow } from "@components/buttons/MenuRow";
+import { Card } from "@components/layout/Card";
+import { AppText } from "@components/typography/AppText";
+import { lightColors, spacing } from "@constants/theme";
+
+import type { Runtime } from "../../src/runtime";
+import { loadHousehold } from "../samples/loadHousehold";
+import { SAMPLES } from "../samples/samples";
+
+type DevPanelProps = { runtime: Runtime; onClose: () => void };
+
+export function DevPanel({ runtime, onClose }: DevPanelProps): ReactElement {
+  async function eraseData(): Promise<void> {
+    runtime.stop();
+    await AsyncStorage.clear();
+    await reloadAppAsync();
+  }
+
+  return (
+    <Modal
+      animationType="slide"
+      presentationStyle="pageSheet"
+      onRequestClose={onClose}
+    >
+      <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
+        <AppText role="heading" variant="title">
+          Dev panel
+        </AppText>
+        <Card dividerInset={MENU_ROW_INSET}>
+          {SAMPLES.map(({ key, label, createHousehold }) => (
+            <MenuRow
+              key={key}
+              icon="database-plus-outline"
+              label={`Load ${label}`}
+              onPress={() => {
+                runtime.reduxStore.dispatch(loadHousehold(createHousehold()));
+                onClose();
+              }}
+            />
+          ))}
+          <MenuRow
+            icon="trash-can-outline"
+            label="Erase all data"
+            isDestructive
+            onPress={eraseData}
+          />
+        </Card>
+        <Button label="Close dev panel" onPress={onClose} />
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { backgroundColor: lightColors.background },
+  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: 56 },
+});

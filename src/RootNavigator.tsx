@@ -1,0 +1,41 @@
+import {
+  DefaultTheme,
+  type LinkingOptions,
+  NavigationContainer,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+
+import type { RootStackParamList } from "@constants/navigation";
+import { useColors, useThemeScheme } from "@contexts/ThemeProvider";
+import { ListDetail } from "@screens/ListDetail/ListDetail";
+import { ListsHome } from "@screens/ListsHome/ListsHome";
+import { Stores } from "@screens/Stores/Stores";
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const linking: LinkingOptions<RootStackParamList> = {
+  prefixes: ["punnet://"],
+  config: {
+    initialRouteName: "ListsHome",
+    screens: { ListsHome: "", ListDetail: "lists/:listId", Stores: "stores" },
+  },
+};
+
+export function RootNavigator(): ReactElement {
+  const { background, primary, text } = useColors();
+  const theme = {
+    ...DefaultTheme,
+    dark: useThemeScheme() === "dark",
+    colors: { ...DefaultTheme.colors, background, primary, text },
+  };
+  return (
+    <NavigationContainer linking={linking} theme={theme}>
+      <Stack.Navigator screenOptions={{ headerShown: false, title: "Punnet" }}>
+        <Stack.Screen name="ListsHome" component={ListsHome} />
+        <Stack.Screen name="ListDetail" component={ListDetail} />
+        <Stack.Screen name="Stores" component={Stores} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,11 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+/** Lays buttons side by side, and wraps them when large text does not fit. */
+export function ButtonRow({ children }: PropsWithChildren): ReactElement {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
+});

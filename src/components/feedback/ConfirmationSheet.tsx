@@ -1,0 +1,56 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "@constants/theme";
+
+import { Button } from "../buttons/Button";
+import { Sheet } from "../layout/Sheet";
+import { AppText } from "../typography/AppText";
+
+type ConfirmationSheetProps = {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+};
+
+export function ConfirmationSheet({
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  onCancel,
+}: ConfirmationSheetProps): ReactElement {
+  return (
+    <Sheet
+      onClose={onCancel}
+      actions={
+        <>
+          <Button label="Cancel" variant="tinted" isWide onPress={onCancel} />
+          <Button
+            label={confirmLabel}
+            variant="danger"
+            isWide
+            onPress={onConfirm}
+          />
+        </>
+      }
+    >
+      <View style={styles.text}>
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+        <AppText color="mutedText">{message}</AppText>
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    paddingTop: spacing.sm,
+  },
+});

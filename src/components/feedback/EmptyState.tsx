@@ -1,0 +1,39 @@
+import { type ReactElement, useState } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+
+import {
+  IllustratedMessage,
+  type IllustratedMessageProps,
+} from "./IllustratedMessage";
+
+const MAX_ILLUSTRATION_SIZE = 192;
+const MIN_HEIGHT_FOR_ILLUSTRATION = 200;
+
+function getIllustrationSize(availableHeight: number): number {
+  if (availableHeight < MIN_HEIGHT_FOR_ILLUSTRATION) return 0;
+  return Math.min(MAX_ILLUSTRATION_SIZE, Math.round(availableHeight * 0.36));
+}
+
+/** Centres an IllustratedMessage in the free space, scaling its illustration to fit. */
+export function EmptyState(
+  props: Omit<IllustratedMessageProps, "illustrationSize">,
+): ReactElement {
+  const [illustrationSize, setIllustrationSize] = useState(
+    MAX_ILLUSTRATION_SIZE,
+  );
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      onLayout={({ nativeEvent }) =>
+        setIllustrationSize(getIllustrationSize(nativeEvent.layout.height))
+      }
+    >
+      <IllustratedMessage illustrationSize={illustrationSize} {...props} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: "center" },
+});

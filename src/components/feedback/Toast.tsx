@@ -1,0 +1,61 @@
+import type { ReactElement } from "react";
+import Animated, { FadeInDown, FadeOut } from "react-native-reanimated";
+
+import { MOTION_DURATION_MS, radii, sizes, spacing } from "@constants/theme";
+import { useAnnouncement } from "@hooks/useAnnouncement";
+import { createThemedStyles, useStyles } from "@hooks/useStyles";
+
+import type { LabelledAction } from "../buttons/accessibilityActions";
+import { Touchable } from "../buttons/Touchable";
+import { AppText } from "../typography/AppText";
+
+type ToastProps = { message: string; action?: LabelledAction };
+
+export function Toast({ message, action }: ToastProps): ReactElement {
+  const styles = useStyles(themedStyles);
+  useAnnouncement(message);
+  return (
+    <Animated.View
+      role="alert"
+      entering={FadeInDown.duration(MOTION_DURATION_MS)}
+      exiting={FadeOut.duration(MOTION_DURATION_MS)}
+      style={styles.toast}
+    >
+      <AppText
+        variant="label"
+        weight="regular"
+        color="toastText"
+        style={styles.message}
+      >
+        {message}
+      </AppText>
+      {action && (
+        <Touchable
+          aria-label={action.label}
+          onPress={action.onPress}
+          style={styles.action}
+        >
+          <AppText variant="label" weight="bold" color="toastAction">
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </Animated.View>
+  );
+}
+
+const themedStyles = createThemedStyles((colors) => ({
+  toast: {
+    flexDirection: "row",
+    minHeight: sizes.button,
+    borderRadius: radii.card,
+    backgroundColor: colors.toast,
+  },
+  message: {
+    flex: 1,
+    alignSelf: "center",
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  action: { justifyContent: "center", paddingHorizontal: spacing.lg },
+}));

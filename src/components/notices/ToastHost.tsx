@@ -1,0 +1,57 @@
+import { useIsFocused } from "@react-navigation/native";
+import { type ReactElement, useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "@constants/theme";
+import { useAppDispatch, useAppSelector } from "@state/hooks";
+import { runToastCommand } from "@state/toast/runToastCommand";
+import { toastDismissed } from "@state/toast/toastSlice";
+
+import { Toast } from "../feedback/Toast";
+
+export const TOAST_DURATION_MS = 6000;
+
+/** Shows the current toast along the bottom edge of its parent, on the focused screen only. */
+export function ToastHost(): ReactElement {
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const toast = useAppSelector((state) =>
+    isFocused ? state.toast.current : null,
+  );
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    const timeout = setTimeout(
+      () => dispatch(toastDismissed()),
+      TOAST_DURATION_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [dispatch, toast]);
+
+  const action = toast?.action;
+  return (
+    <View style={styles.host}>
+      {toast && (
+        <Toast
+          message={toast.message}
+          action={
+            action && {
+              label: action.label,
+              onPress: () => dispatch(runToastCommand(action.command)),
+            }
+          }
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: "absolute",
+    left: spacing.lg,
+    right: spacing.lg,
+    bottom: spacing.md,
+    pointerEvents: "box-none",
+  },
+});

@@ -1,0 +1,24 @@
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  use,
+} from "react";
+
+import type { Services } from "@services/types";
+
+const ServicesContext = createContext<Services | undefined>(undefined);
+
+export function ServicesProvider({
+  services,
+  children,
+}: PropsWithChildren<{ services: Services }>): ReactElement {
+  return <ServicesContext value={services}>{children}</ServicesContext>;
+}
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services)
+    throw new Error("useServices requires a ServicesProvider ancestor");
+  return services;
+}

@@ -1,0 +1,26 @@
+import { type ReactElement, useEffect } from "react";
+
+import { ScreenFrame } from "@components/layout/ScreenFrame";
+import type { RootScreenProps } from "@constants/navigation";
+import { useAppDispatch, useAppSelector } from "@state/hooks";
+import { selectList } from "@state/lists/listSelectors";
+import { listOpened } from "@state/settings/settingsSlice";
+
+import { OpenList } from "./components/OpenList";
+
+export function ListDetail({
+  navigation,
+  route,
+}: RootScreenProps<"ListDetail">): ReactElement {
+  const { listId } = route.params;
+  const dispatch = useAppDispatch();
+  const list = useAppSelector((state) => selectList(state, listId));
+  const listExists = list !== undefined;
+
+  useEffect(() => {
+    if (listExists) dispatch(listOpened(listId));
+    else navigation.popTo("ListsHome");
+  }, [dispatch, listExists, listId, navigation]);
+
+  return list ? <OpenList key={listId} list={list} /> : <ScreenFrame />;
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+
+import { MENU_ROW_INSET, MenuRow } from "@components/buttons/MenuRow";
+import { Card } from "@components/layout/Card";
+import { Sheet } from "@components/layout/Sheet";
+import { getListProgress } from "@domain/lists/list";
+import type { ShoppingList } from "@domain/lists/types";
+import { formatCount } from "@domain/text/formatCount";
+import { useAppDispatch } from "@state/hooks";
+import { clearDoneItems } from "@state/items/deleteItemThunks";
+
+type ListMenuSheetProps = {
+  list: ShoppingList;
+  onRename: () => void;
+  onDelete: () => void;
+  onClose: () => void;
+};
+
+export function ListMenuSheet({
+  list,
+  onRename,
+  onDelete,
+  onClose,
+}: ListMenuSheetProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { doneCount } = getListProgress(list);
+
+  function handleClearDone(): void {
+    dispatch(clearDoneItems(list.header.id));
+    onClose();
+  }
+
+  return (
+    <Sheet title={list.header.name} onClose={onClose}>
+      <Card dividerInset={MENU_ROW_INSET}>
+        <MenuRow
+          icon="broom"
+          label="Clear done"
+          caption={
+            doneCount === 0
+              ? "Nothing is checked off yet"
+              : `Remove ${formatCount(doneCount, "checked item")}`
+          }
+          disabled={doneCount === 0}
+          onPress={handleClearDone}
+        />
+        <MenuRow icon="pencil-outline" label="Rename" onPress={onRename} />
+        <MenuRow
+          icon="trash-can-outline"
+          label="Delete"
+          isDestructive
+          onPress={onDelete}
+        />
+      </Card>
+    </Sheet>
+  );
+}

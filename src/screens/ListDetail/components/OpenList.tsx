@@ -1,0 +1,92 @@
+import { type ReactElement, useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+
+import { EmptyState } from "@components/feedback/EmptyState";
+import { ItemEditorSheet } from "@components/items/ItemEditorSheet";
+import { ScreenFrame } from "@components/layout/ScreenFrame";
+import { DeleteListSheet } from "@components/lists/DeleteListSheet";
+import { ListEditorSheet } from "@components/lists/ListEditorSheet";
+import { StorageBanner } from "@components/notices/StorageBanner";
+import { ToastHost } from "@components/notices/ToastHost";
+import { AddBar } from "@components/addBar/AddBar";
+import type { Item } from "@domain/items/types";
+import { getListProgress } from "@domain/lists/list";
+import type { ShoppingList } from "@domain/lists/types";
+
+import { ItemList } from "./ItemList";
+import { ListMenuSheet } from "./ListMenuSheet";
+import { ListTopBar } from "./ListTopBar";
+
+type OpenSheet =
+  { type: "menu" | "rename" | "delete" } | { type: "item"; item: Item };
+
+export function OpenList({ list }: { list: ShoppingList }): ReactElement {
+  const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
+  const [lastAddedItem, setLastAddedItem] = useState<Item>();
+  const progress = getListProgress(list);
+  const isEmpty = progress.totalCount === 0;
+
+  function showSheet(sheet: OpenSheet): void {
+    Keyboard.dismiss();
+    setOpenSheet(sheet);
+  }
+
+  function renderSheet(sheet: OpenSheet): ReactElement {
+    const closeSheet = (): void => setOpenSheet(null);
+    switch (sheet.type) {
+      case "menu":
+        return (
+          <ListMenuSheet
+            list={list}
+            onRename={() => setOpenSheet({ type: "rename" })}
+            onDelete={() => setOpenSheet({ type: "delete" })}
+            onClose={closeSheet}
+          />
+        );
+      case "rename":
+        return <ListEditorSheet header={list.header} onClose={closeSheet} />;
+      case "delete":
+        return <DeleteListSheet list={list} onClose={closeSheet} />;
+      case "item":
+        return <ItemEditorSheet item={sheet.item} onClose={closeSheet} />;
+    }
+  }
+
+  const showItemEditor = (item: Item): void =>
+    showSheet({ type: "item", item });
+
+  return (
+    <ScreenFrame sheet={openSheet && renderSheet(openSheet)}>
+      <ListTopBar
+        name={list.header.name}
+        progress={progress}
+        onOpenMenu={() => showSheet({ type: "menu" })}
+      />
+      <StorageBanner />
+      <View style={styles.body}>
+        {isEmpty ? (
+          <EmptyState
+            title="Add your first item"
+            message="Type a name or scan a barcode."
+          />
+        ) : (
+          <ItemList
+            listId={list.header.id}
+            itemToReveal={lastAddedItem}
+            onEditItem={showItemEditor}
+          />
+        )}
+        <ToastHost />
+      </View>
+      <AddBar
+        listId={list.header.id}
+        autoFocus={isEmpty}
+        onItemAdded={setLastAddedItem}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, overflow: "hidden" },
+});

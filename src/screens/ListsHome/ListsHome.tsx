@@ -1,0 +1,117 @@
+import { type ReactElement, useState } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { Button } from "@components/buttons/Button";
+import { ButtonRow } from "@components/buttons/ButtonRow";
+import { IconButton } from "@components/buttons/IconButton";
+import { EmptyState } from "@components/feedback/EmptyState";
+import { ScreenFrame } from "@components/layout/ScreenFrame";
+import { TopBar } from "@components/layout/TopBar";
+import { DeleteListSheet } from "@components/lists/DeleteListSheet";
+import { ListEditorSheet } from "@components/lists/ListEditorSheet";
+import { StorageBanner } from "@components/notices/StorageBanner";
+import { ToastHost } from "@components/notices/ToastHost";
+import { AppText } from "@components/typography/AppText";
+import type { RootScreenProps } from "@constants/navigation";
+import { spacing } from "@constants/theme";
+import type { ShoppingList } from "@domain/lists/types";
+import { useAppSelector } from "@state/hooks";
+import { selectSortedLists } from "@state/lists/listSelectors";
+
+import { ListRow } from "./components/ListRow";
+import { RecentListChips } from "./components/RecentListChips";
+
+type OpenSheet =
+  { type: "create" } | { type: "edit" | "delete"; list: ShoppingList };
+
+export function ListsHome({
+  navigation,
+}: RootScreenProps<"ListsHome">): ReactElement {
+  const lists = useAppSelector(selectSortedLists);
+  const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
+
+  function openList(listId: string): void {
+    navigation.navigate("ListDetail", { listId });
+  }
+
+  function renderSheet(sheet: OpenSheet): ReactElement {
+    const closeSheet = (): void => setOpenSheet(null);
+    switch (sheet.type) {
+      case "create":
+        return <ListEditorSheet onClose={closeSheet} />;
+      case "edit":
+        return (
+          <ListEditorSheet header={sheet.list.header} onClose={closeSheet} />
+        );
+      case "delete":
+        return <DeleteListSheet list={sheet.list} onClose={closeSheet} />;
+    }
+  }
+
+  const openListCreator = (): void => setOpenSheet({ type: "create" });
+  const renderList = ({ item: list }: { item: ShoppingList }): ReactElement => (
+    <ListRow
+      list={list}
+      onOpen={() => openList(list.header.id)}
+      onEdit={() => setOpenSheet({ type: "edit", list })}
+      onDelete={() => setOpenSheet({ type: "delete", list })}
+    />
+  );
+
+  return (
+    <ScreenFrame sheet={openSheet && renderSheet(openSheet)}>
+      <TopBar
+        actions={
+          <IconButton
+            icon="storefront-outline"
+            label="Stores"
+            onPress={() => navigation.navigate("Stores")}
+          />
+        }
+      >
+        <AppText role="heading" variant="title">
+          Lists
+        </AppText>
+      </TopBar>
+      <StorageBanner />
+      {lists.length > 1 && <RecentListChips onOpen={openList} />}
+      <View style={styles.body}>
+        {lists.length === 0 ? (
+          <EmptyState
+            isFilled
+            title="No lists yet"
+            message="Start one for the weekly shop, a party or a single store."
+          >
+            <Button label="Create list" icon="plus" onPress={openListCreator} />
+          </EmptyState>
+        ) : (
+          <FlatList
+            data={lists}
+            keyExtractor={(list) => list.header.id}
+            renderItem={renderList}
+            contentContainerStyle={styles.rows}
+          />
+        )}
+        <ToastHost />
+      </View>
+      {lists.length > 0 && (
+        <View style={styles.footer}>
+          <ButtonRow>
+            <Button
+              label="New list"
+              icon="plus"
+              isWide
+              onPress={openListCreator}
+            />
+          </ButtonRow>
+        </View>
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  rows: { gap: 10, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

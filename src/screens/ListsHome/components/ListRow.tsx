@@ -1,0 +1,103 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { getAccessibilityActionProps } from "@components/buttons/accessibilityActions";
+import { Touchable } from "@components/buttons/Touchable";
+import { ProgressRing } from "@components/feedback/ProgressRing";
+import { type SwipeAction, SwipeRow } from "@components/layout/SwipeRow";
+import { Icon } from "@components/media/Icon";
+import { IconTile } from "@components/media/IconTile";
+import { AppText } from "@components/typography/AppText";
+import { getListIcon } from "@constants/listIcons";
+import { radii, spacing } from "@constants/theme";
+import { getListProgress } from "@domain/lists/list";
+import type { ShoppingList } from "@domain/lists/types";
+import { createThemedStyles, useStyles } from "@hooks/useStyles";
+
+type ListRowProps = {
+  list: ShoppingList;
+  onOpen: () => void;
+  onEdit: () => void;
+  onDelete: () => void;
+};
+
+export function ListRow({
+  list,
+  onOpen,
+  onEdit,
+  onDelete,
+}: ListRowProps): ReactElement {
+  const styles = useStyles(themedStyles);
+  const { openCount, totalCount, doneFraction } = getListProgress(list);
+  const countText =
+    totalCount === 0 ? "No items yet" : `${openCount}/${totalCount} to buy`;
+  const actions: SwipeAction[] = [
+    { label: "Edit", icon: "pencil-outline", onPress: onEdit },
+    {
+      label: "Delete",
+      icon: "trash-can-outline",
+      isDestructive: true,
+      onPress: onDelete,
+    },
+  ];
+  return (
+    <SwipeRow actions={actions} style={styles.card}>
+      <Touchable
+        aria-label={list.header.name}
+        accessibilityValue={{
+          text: list.isShared ? `${countText}, shared` : countText,
+        }}
+        onPress={onOpen}
+        style={styles.row}
+        {...getAccessibilityActionProps(actions)}
+      >
+        <IconTile icon={getListIcon(list.header.icon).glyph} size={48} />
+        <View style={styles.text}>
+          <AppText weight="bold" numberOfLines={2}>
+            {list.header.name}
+          </AppText>
+          <View style={styles.details}>
+            <AppText variant="caption" color="mutedText">
+              {countText}
+            </AppText>
+            {list.isShared && (
+              <View style={styles.badge}>
+                <Icon name="account-multiple" size={14} color="primary" />
+                <AppText variant="caption" weight="semibold" color="primary">
+                  Shared
+                </AppText>
+              </View>
+            )}
+          </View>
+        </View>
+        <ProgressRing fraction={doneFraction} />
+      </Touchable>
+    </SwipeRow>
+  );
+}
+
+const themedStyles = createThemedStyles((colors) => ({
+  card: { borderRadius: radii.card },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 14,
+    padding: spacing.lg,
+  },
+  text: { flex: 1, gap: 2 },
+  details: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+  },
+  badge: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radii.round,
+    backgroundColor: colors.primaryTint,
+  },
+}));

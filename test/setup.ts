@@ -1,0 +1,26 @@
+import { resetFakeAsyncStorage } from "./fakes/asyncStorage";
+
+/* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories run before imports. */
+jest.mock(
+  "@react-native-async-storage/async-storage",
+  () => require("./fakes/asyncStorage").fakeAsyncStorage,
+);
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("expo-crypto", () => ({
+  randomUUID: require("node:crypto").randomUUID,
+}));
+/* eslint-enable @typescript-eslint/no-require-imports */
+
+afterEach(() => {
+  jest.clearAllTimers();
+  resetFakeAsyncStorage();
+});
