@@ -42,6 +42,13 @@ def test_unreachable_database_is_a_temporary_error(offline_client, owner, list_i
     assert get_error(response) == (503, "service_unavailable")
 
 
+def test_connection_that_postgresql_refuses_is_a_temporary_error(start_app, database_url):
+    url = make_url(database_url).set(database="punnet_missing")
+    client = start_app(database_url=url.render_as_string(hide_password=False))
+
+    assert get_error(client.post("/sessions/nonce")) == (503, "service_unavailable")
+
+
 def test_socket_is_refused_without_a_listen_connection(offline_client, owner):
     with offline_client.websocket_connect("/events") as socket:
         socket.send_json({"type": "authenticate", "token": owner.access_token})

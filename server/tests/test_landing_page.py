@@ -61,3 +61,10 @@ def test_static_files_of_the_page_are_served(client, code):
     paths = re.findall(r'"(/static/[^"]+)"', client.get(f"/i/{code}").text)
 
     assert {client.get(path).status_code for path in paths} == {200}
+
+
+def test_temporary_failure_offers_a_retry(start_app, code):
+    client = start_app(rate_limit_per_minute=1)
+    client.get(f"/i/{code}")
+
+    assert ">Try again</a>" in client.get(f"/i/{code}").text

@@ -1,14 +1,15 @@
-"""Turns every failure into `{code, message}`, and declares those responses for OpenAPI."""
+"""Turns every API failure into `{code, message}`, and declares those responses for OpenAPI."""
 
 import logging
 from typing import Any
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
-from fastapi.responses import JSONResponse
+from fastapi.responses import JSONResponse, Response
 from sqlalchemy import exc as database_errors
 from starlette.exceptions import HTTPException
 
+from app.api.pages import PAGE_PATH_PREFIX, render_error_page
 from app.core.errors import ApiError, ErrorCode
 from app.schemas.common import ErrorResponse
 
@@ -55,31 +56,31 @@ def declare_errors(*codes: ErrorCode) -> dict[int | str, dict[str, Any]]:
     }
 
 
-def build_error_response(code: ErrorCode, message: str) -> JSONResponse:
+def build_error_response(request: Request, code: ErrorCode, message: str) -> Response:
     status = STATUS_BY_CODE[code]
+    if request.scope["path"].startswith(PAGE_PATH_PREFIX):
+        return render_error_page(status)
     body = ErrorResponse(code=code, message=message)
     return JSONResponse(body.model_dump(), status, HEADERS_BY_STATUS.get(status))
 
 
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
-    async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
-        return build_error_response(error.code, error.message)
+    async def handle_api_error(request: Request, error: ApiError) -> Response:
+        return build_error_response(request, error.code, error.message)
 
     @app.exception_handler(RequestValidationError)
-    async def handle_invalid_request(
-        _request: Request, error: RequestValidationError
-    ) -> JSONResponse:
+    async def handle_invalid_request(request: Request, error: RequestValidationError) -> Response:
         message = "; ".join(
             f"{'.'.join(map(str, detail['loc']))}: {detail['msg']}"
             for detail in error.errors()[:MAX_REPORTED_FIELDS]
         )
-        return build_error_response(ErrorCode.INVALID_REQUEST, message)
+        return build_error_response(request, ErrorCode.INVALID_REQUEST, message)
 
     @app.exception_handler(HTTPException)
-    async def handle_framework_error(_request: Request, error: HTTPException) -> JSONResponse:
+    async def handle_framework_error(request: Request, error: HTTPException) -> Response:
         code = CODE_BY_FRAMEWORK_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
-        response = build_error_response(code, error.detail)
+        response = build_error_response(request, code, error.detail)
         response.headers.update(error.headers or {})
         return response
 
@@ -87,10 +88,12 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(database_errors.InterfaceError)
     @app.exception_handler(database_errors.OperationalError)
     @app.exception_handler(database_errors.TimeoutError)
-    async def handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
-        logger.error("The database is unavailable: %s", type(error).__name__)
-        return build_error_response(ErrorCode.SERVICE_UNAVAILABLE, "The database is unavailable")
+    async def handle_database_outage(request: Request, error: Exception) -> Response:
+        logger.error("The database is unavailable: %r", error)
+        return build_error_response(
+            request, ErrorCode.SERVICE_UNAVAILABLE, "The database is unavailable"
+        )
 
     @app.exception_handler(Exception)
-    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
-        return build_error_response(ErrorCode.INTERNAL_ERROR, "Internal server error")
+    async def handle_unexpected_error(request: Request, _error: Exception) -> Response:
+        return build_error_response(request, ErrorCode.INTERNAL_ERROR, "Internal server error")

@@ -18,8 +18,7 @@ SessionFactory = async_sessionmaker[AsyncSession]
 async def open_database(settings: DatabaseSettings) -> AsyncIterator[SessionFactory]:
     engine = create_async_engine(
         "postgresql+asyncpg://",
-        # asyncpg parses the URL itself, so libpq parameters such as sslmode work.
-        async_creator=lambda: asyncpg.connect(settings.database_url),
+        async_creator=lambda: _open_connection(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
         json_serializer=lambda value: to_json(value).decode(),
@@ -37,3 +36,15 @@ def build_psycopg_url(database_url: str) -> str:
     """Return the SQLAlchemy URL for synchronous clients: Alembic and Celery."""
     url = make_url(database_url).set(drivername="postgresql+psycopg")
     return url.render_as_string(hide_password=False)
+
+
+async def _open_connection(database_url: str) -> "asyncpg.Connection[asyncpg.Record]":
+    """asyncpg parses `database_url` itself, so libpq parameters such as sslmode work."""
+    try:
+        return await asyncpg.connect(
+            database_url,
+            # Releases the list locks of a worker whose machine fails during a transaction.
+            server_settings={"idle_in_transaction_session_timeout": "30s"},
+        )
+    except asyncpg.PostgresError as error:
+        raise ConnectionError(f"PostgreSQL refused the connection: {error}") from error
