@@ -80,12 +80,13 @@ def test_log_holds_no_token_code_or_list_content(server, connect_client, fail_wr
     list_id = user.create_list(name="Surprise party")
     code = user.create_invitation(list_id)
     user.client.get(f"/i/{code}")
+    item = build_item(list_id, name="Birthday cake")
     fail_writes("IMMEDIATE")
 
     with subscribe_to_events(server, user.access_token):
-        user.put_item(build_item(list_id, name="Birthday cake"))
+        user.put_item(item)
 
     wait_until(lambda: "INSERT INTO list_records" in server.log_path.read_text())
     log = server.log_path.read_text()
-    private_values = [user.access_token, code, "Surprise party", "Birthday cake"]
+    private_values = [user.access_token, code, "Surprise party", item["name"], item["id"]]
     assert [value for value in private_values if value in log] == []
