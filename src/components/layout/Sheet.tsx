@@ -5,13 +5,10 @@ import {
   type ReactNode,
   useState,
 } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import Animated, { SlideOutDown } from "react-native-reanimated";
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MOTION_DURATION_MS, radii, spacing } from "@constants/theme";
 import { useBackInterception } from "@hooks/useBackInterception";
@@ -49,7 +46,7 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const styles = useStyles(themedStyles);
-  const frame = useSafeAreaFrame();
+  const windowHeight = useWindowDimensions().height;
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) =>
     keyboard.isVisible ? keyboard.height : 0,
@@ -63,7 +60,7 @@ export function Sheet({
   useBackInterception(requestClose);
 
   const bounds = {
-    maxHeight: frame.height - insets.top - spacing.sm,
+    maxHeight: windowHeight - insets.top - spacing.sm,
     paddingBottom: Math.max(keyboardHeight, insets.bottom) + spacing.md,
   };
   return (

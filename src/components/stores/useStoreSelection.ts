@@ -1,7 +1,6 @@
 import { useState } from "react";
 
 import { createSuccess, type Result } from "@domain/result";
-import { findStoreByName } from "@domain/stores/store";
 import { findStoreById } from "@domain/stores/storeIndex";
 import type { Store } from "@domain/stores/types";
 import { useAppDispatch, useAppSelector } from "@state/hooks";
@@ -17,7 +16,7 @@ export type StoreSelection = {
   newStoreName: string | null;
   newStoreError: string | undefined;
   setNewStoreName: (name: string | null) => void;
-  /** Selects the store called `newStoreName`, creating it unless it exists. */
+  /** Creates and selects a store called `newStoreName`. */
   submitNewStore: () => Result<Store>;
   /** Returns the store to save, first submitting a name left in the "New store…" field. */
   confirmSelection: () => Result<Store | undefined>;
@@ -39,10 +38,7 @@ export function useStoreSelection(
 
   function submitNewStore(): Result<Store> {
     const name = newStore?.name ?? "";
-    const existingStore = findStoreByName(storeIndex.stores, name);
-    const result = existingStore
-      ? createSuccess(existingStore)
-      : dispatch(createStore({ name }));
+    const result = dispatch(createStore({ name }));
     if (result.ok) setStoreId(result.value.id);
     setNewStore(result.ok ? null : { name, error: result.message });
     return result;

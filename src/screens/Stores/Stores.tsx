@@ -63,7 +63,7 @@ export function Stores({
         </AppText>
         {stores.length > 1 && (
           <AppText variant="label" weight="regular" color="mutedText">
-            Hold and drag them into the order you visit.
+            Drag them into the order you visit.
           </AppText>
         )}
       </View>

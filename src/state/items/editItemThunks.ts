@@ -8,7 +8,11 @@ import { type ItemReference, selectItem } from "../lists/listSelectors";
 import { commitListChanges } from "../lists/listThunks";
 import type { AppThunk } from "../reduxStore";
 import { selectStoreIndex } from "../stores/storeSelectors";
-import { showUndoToast, toastDismissed } from "../toast/toastSlice";
+import {
+  showAddAgainToast,
+  showUndoToast,
+  toastDismissed,
+} from "../toast/toastSlice";
 
 /** Writes `fields` over the item's current state. Returns undefined when nothing changed. */
 export function updateItem(
@@ -28,11 +32,20 @@ export function updateItem(
 
 /** Saves the fields that the user changed in the editor, and records the result in history. */
 export function saveItemEdit(
-  reference: ItemReference,
+  openedItem: Item,
   fields: Partial<ItemFields>,
 ): AppThunk {
   return (dispatch, getState) => {
-    const item = dispatch(updateItem(reference, fields));
+    if (!selectItem(getState(), openedItem)) {
+      dispatch(
+        showAddAgainToast(
+          `${openedItem.name} was deleted while you edited it`,
+          { ...openedItem, ...fields },
+        ),
+      );
+      return;
+    }
+    const item = dispatch(updateItem(openedItem, fields));
     if (!item) return;
 
     const store = findStoreById(

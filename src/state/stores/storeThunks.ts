@@ -1,4 +1,5 @@
 import { MAX_STORE_COUNT } from "@constants/limits";
+import { renameRememberedStore } from "@domain/history/renameRememberedStore";
 import { mergeIntoCollection } from "@domain/records/collection";
 import { createRecord, editRecord } from "@domain/records/editRecord";
 import { getNextSortIndex, planMove } from "@domain/records/sortOrder";
@@ -9,6 +10,7 @@ import { getNextColorIndex, parseUniqueStoreName } from "@domain/stores/store";
 import type { Store } from "@domain/stores/types";
 
 import { createEditContext } from "../editContext";
+import { historyChanged } from "../history/historySlice";
 import { transformList } from "../lists/listThunks";
 import type { AppThunk } from "../reduxStore";
 import { selectSortedStores } from "./storeSelectors";
@@ -64,12 +66,23 @@ export function updateStore(
         : parseUniqueStoreName(input.name, otherStores);
     if (!name.ok) return name;
 
+    const context = dispatch(createEditContext());
     const editedStore = editRecord(
       store,
       { ...input, name: name.value },
-      dispatch(createEditContext()),
+      context,
     );
     dispatch(commitStoreChanges([editedStore]));
+    dispatch(
+      historyChanged(
+        renameRememberedStore(
+          getState().history,
+          store.name,
+          editedStore.name,
+          context,
+        ),
+      ),
+    );
     return createSuccess(editedStore);
   };
 }

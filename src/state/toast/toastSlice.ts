@@ -47,3 +47,16 @@ export function showUndoToast(
 ): PayloadAction<ToastContent> {
   return toastShown({ message, action: { label: "Undo", command } });
 }
+
+/** Offers to recreate `item`, whose deletion has beaten an edit by the user. */
+export function showAddAgainToast(
+  message: string,
+  item: Item,
+): PayloadAction<ToastContent> {
+  const command: ToastCommand = {
+    type: "restoreItems",
+    listId: item.listId,
+    items: [item],
+  };
+  return toastShown({ message, action: { label: "Add again", command } });
+}

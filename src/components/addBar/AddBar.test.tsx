@@ -1,0 +1,114 @@
+import { screen } from "@testing-library/react-native";
+
+import {
+  fillField,
+  pressButton,
+  pressRadio,
+  readRows,
+  renderOpenList,
+  submitField,
+} from "@test/renderApp";
+import { getItem, getItems } from "@test/startRuntime";
+
+const FIELD = "Add an item";
+const history = [{ name: "Eggs", quantity: 10, storeName: "Market" }];
+
+test("Return adds the typed text with no store and quantity 1", async () => {
+  const runtime = await renderOpenList([], { history });
+
+  await submitField(FIELD, "Eggs");
+
+  expect(getItem(runtime, "Eggs")).toMatchObject({
+    quantity: 1,
+    storeId: null,
+  });
+});
+
+test("Add item adds the text with its remembered store", async () => {
+  await renderOpenList([], { history });
+
+  fillField(FIELD, "eggs");
+  await pressButton("Add item");
+
+  expect(readRows()).toEqual(["# Market", "Eggs"]);
+});
+
+test("a keystroke that overtakes the clearing of the field starts the next name", async () => {
+  await renderOpenList();
+  await submitField(FIELD, "milk");
+
+  fillField(FIELD, "milke");
+
+  expect(screen.getByLabelText(FIELD)).toHaveDisplayValue("e");
+});
+
+test("pasted text that starts with the previous name is kept whole", async () => {
+  await renderOpenList();
+  await submitField(FIELD, "milk");
+
+  fillField(FIELD, "milk chocolate");
+
+  expect(screen.getByLabelText(FIELD)).toHaveDisplayValue("milk chocolate");
+});
+
+test.each([
+  ["  ", "Give the item a name."],
+  ["a".repeat(81), "Use up to 80 characters. This has 81."],
+])(
+  "the name %j gets an inline message and stays in the field",
+  async (name, message) => {
+    await renderOpenList();
+
+    await submitField(FIELD, name);
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(screen.getByLabelText(FIELD)).toHaveProp("value", name);
+  },
+);
+
+test("Undo of a merge restores the quantity and the store", async () => {
+  const runtime = await renderOpenList([{ name: "Eggs" }], { history });
+  fillField(FIELD, "eg");
+  await pressButton("Add Eggs, 10, Market");
+
+  await pressButton("Undo");
+
+  expect(getItems(runtime)).toMatchObject([{ quantity: 1, storeId: null }]);
+});
+
+describe("store chips", () => {
+  beforeEach(async () => {
+    await renderOpenList();
+    fillField(FIELD, "");
+  });
+
+  test("a new store is selected for the next items", async () => {
+    await pressButton("New store…");
+    await submitField("Store name", "Deli");
+
+    await submitField(FIELD, "Olives");
+    await submitField(FIELD, "Feta");
+
+    expect(readRows()).toEqual(["# Deli", "Olives", "Feta"]);
+  });
+
+  test("a duplicate store name gets an inline message and stays in its field", async () => {
+    await pressButton("New store…");
+
+    await submitField("Store name", "market");
+
+    expect(
+      screen.getByText("You already have a store called “Market”."),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText("Store name")).toHaveDisplayValue("market");
+  });
+
+  test("a second tap clears the selection", async () => {
+    await pressRadio("Market");
+    await pressRadio("Market");
+
+    await submitField(FIELD, "Tea");
+
+    expect(readRows()).toEqual(["# No store", "Tea"]);
+  });
+});

@@ -1,0 +1,27 @@
+import type { EditContext } from "../records/types";
+import { createVersion } from "../records/version";
+import { getNameKey } from "../text/normalizeText";
+import type { History } from "./types";
+
+/** History refers to stores by name, so a store's rename must reach the entries that remember it. */
+export function renameRememberedStore(
+  history: History,
+  oldName: string,
+  newName: string,
+  context: EditContext,
+): History {
+  const oldNameKey = getNameKey(oldName);
+  if (oldNameKey === getNameKey(newName)) return history;
+
+  const entries = history.entries.map((entry) =>
+    entry.lastStoreName !== null &&
+    getNameKey(entry.lastStoreName) === oldNameKey
+      ? {
+          ...entry,
+          lastStoreName: newName,
+          version: createVersion(context, [entry.version]),
+        }
+      : entry,
+  );
+  return { ...history, entries };
+}
