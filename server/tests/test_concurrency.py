@@ -12,7 +12,7 @@ WRITES_PER_WRITER = 20
 
 
 @pytest.fixture
-def run_queued(database, database_url, list_id):
+def queue_requests(database, database_url, list_id):
     """Make requests wait for the list's lock in the given order, then release it."""
 
     def count_blocked_queries():
@@ -57,10 +57,10 @@ def test_reader_that_follows_the_cursor_equals_a_full_read(owner, participant, l
     assert index_items(pages) == index_items(participant.get_pages(list_id))
 
 
-def test_simultaneous_edits_of_one_item_are_both_kept(owner, participant, list_id, run_queued):
+def test_simultaneous_edits_of_one_item_are_both_kept(owner, participant, list_id, queue_requests):
     item = owner.add_item(list_id)
 
-    run_queued(
+    queue_requests(
         lambda: owner.put_item(edit_record(item, 1, note="Oat")),
         lambda: participant.put_item(edit_record(item, 2, checked=True)),
     )
@@ -69,8 +69,8 @@ def test_simultaneous_edits_of_one_item_are_both_kept(owner, participant, list_i
     assert (stored["note"], stored["checked"]) == ("Oat", True)
 
 
-def test_write_queued_behind_a_removal_is_refused(owner, participant, list_id, run_queued):
-    _, response = run_queued(
+def test_write_queued_behind_a_removal_is_refused(owner, participant, list_id, queue_requests):
+    _, response = queue_requests(
         lambda: owner.remove_participant(list_id, participant.id),
         lambda: participant.put_item(build_item(list_id)),
     )
@@ -78,16 +78,16 @@ def test_write_queued_behind_a_removal_is_refused(owner, participant, list_id, r
     assert get_error(response) == (404, "list_not_shared")
 
 
-def test_write_queued_behind_a_stop_is_refused(owner, participant, list_id, run_queued):
-    _, response = run_queued(
+def test_write_queued_behind_a_stop_is_refused(owner, participant, list_id, queue_requests):
+    _, response = queue_requests(
         lambda: owner.unshare_list(list_id), lambda: participant.put_item(build_item(list_id))
     )
 
     assert get_error(response) == (404, "list_not_shared")
 
 
-def test_join_queued_behind_a_removal_is_refused(owner, participant, list_id, code, run_queued):
-    _, response = run_queued(
+def test_join_queued_behind_a_removal_is_refused(owner, participant, list_id, code, queue_requests):
+    _, response = queue_requests(
         lambda: owner.remove_participant(list_id, participant.id),
         lambda: participant.accept_invitation(code),
     )
@@ -95,16 +95,18 @@ def test_join_queued_behind_a_removal_is_refused(owner, participant, list_id, co
     assert get_error(response) == (404, "invitation_not_found")
 
 
-def test_simultaneous_accepts_by_one_user_both_succeed(non_member, code, run_queued):
-    responses = run_queued(
+def test_simultaneous_accepts_by_one_user_both_succeed(non_member, code, queue_requests):
+    responses = queue_requests(
         lambda: non_member.accept_invitation(code), lambda: non_member.accept_invitation(code)
     )
 
     assert [response.status_code for response in responses] == [200, 200]
 
 
-def test_owner_and_participant_can_delete_their_accounts_at_once(owner, participant, run_queued):
-    responses = run_queued(
+def test_owner_and_participant_can_delete_their_accounts_at_once(
+    owner, participant, queue_requests
+):
+    responses = queue_requests(
         lambda: owner.send_request("DELETE", "/me"),
         lambda: participant.send_request("DELETE", "/me"),
     )

@@ -27,12 +27,12 @@ async def apply_changes(
 
     changed = {}
     for key, document in uploaded.items():
-        merged = _merge_optional(stored.get(key), document)
+        merged = _merge_document(stored.get(key), document)
         if merged != stored.get(key):
             changed[key] = merged
     header = shared_list.header
     if batch.header is not None:
-        header = _merge_optional(header, batch.header.model_dump())
+        header = _merge_document(header, batch.header.model_dump())
     if not changed and header == shared_list.header:
         return
 
@@ -47,7 +47,7 @@ async def apply_changes(
         await _check_live_record_limit(database, list_id, kind)
 
 
-def _merge_optional(existing: Document | None, document: Document) -> Document:
+def _merge_document(existing: Document | None, document: Document) -> Document:
     return merge_record(existing or document, document)
 
 
