@@ -19,6 +19,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       backgroundColor: BRAND_COLOR,
@@ -47,7 +52,10 @@ const config: ExpoConfig = {
     "expo-image",
     "expo-localization",
     "./plugins/withAsyncStorageSize",
+    "./plugins/withoutMlKitMetrics",
   ],
+  // Open Food Facts receives `contact` in the User-Agent header.
+  extra: { contact: process.env.PUNNET_CONTACT ?? APPLICATION_ID },
   experiments: { reactCompiler: true },
 };
 

@@ -4,10 +4,14 @@ import { Platform } from "react-native";
 
 import { createRuntime } from "../src/runtime";
 import { installBrowserShims } from "./browser/installBrowserShims";
+import { installScanningShims } from "./browser/installScanningShims";
 import { createDevServices } from "./createDevServices";
 import { DevApp } from "./DevApp";
 
-if (Platform.OS === "web") installBrowserShims();
+if (Platform.OS === "web") {
+  installBrowserShims();
+  installScanningShims();
+}
 
 const runtime = createRuntime(createDevServices());
 

@@ -10,6 +10,8 @@ import type { RootStackParamList } from "@constants/navigation";
 import { useColors, useThemeScheme } from "@contexts/ThemeProvider";
 import { ListDetail } from "@screens/ListDetail/ListDetail";
 import { ListsHome } from "@screens/ListsHome/ListsHome";
+import { ProductDetail } from "@screens/ProductDetail/ProductDetail";
+import { Scanner } from "@screens/Scanner/Scanner";
 import { Stores } from "@screens/Stores/Stores";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -34,6 +36,12 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false, title: "Punnet" }}>
         <Stack.Screen name="ListsHome" component={ListsHome} />
         <Stack.Screen name="ListDetail" component={ListDetail} />
+        <Stack.Screen
+          name="Scanner"
+          component={Scanner}
+          options={{ animation: "fade_from_bottom" }}
+        />
+        <Stack.Screen name="ProductDetail" component={ProductDetail} />
         <Stack.Screen name="Stores" component={Stores} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -7,7 +7,9 @@ import {
   type ReduxStore,
 } from "@state/reduxStore";
 import { storageLoadFailed } from "@state/storageStatus/storageStatusSlice";
+import { watchConnectivity } from "@sync/connectivity";
 import { startPersistence } from "@sync/persistence";
+import { startProductQueue } from "@sync/productQueue";
 
 export type Runtime = {
   reduxStore: ReduxStore;
@@ -26,7 +28,11 @@ export function createRuntime(services: Services): Runtime {
 
   async function startBackgroundWork(): Promise<void> {
     const writer = await startPersistence(reduxStore.dispatch, listeners);
-    stopCallbacks.push(writer.stopWriting);
+    stopCallbacks.push(
+      writer.stopWriting,
+      watchConnectivity(reduxStore.dispatch),
+      startProductQueue(reduxStore, listeners),
+    );
   }
 
   function handleStartError(error: unknown): void {

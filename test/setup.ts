@@ -1,12 +1,15 @@
 import { resetFakeAsyncStorage } from "./fakes/asyncStorage";
+import { resetFakeCamera } from "./fakes/camera";
+import { resetFakeNetInfo } from "./fakes/netInfo";
 
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories run before imports. */
 jest.mock(
   "@react-native-async-storage/async-storage",
   () => require("./fakes/asyncStorage").fakeAsyncStorage,
 );
-jest.mock("@react-native-community/netinfo", () =>
-  require("@react-native-community/netinfo/jest/netinfo-mock"),
+jest.mock(
+  "@react-native-community/netinfo",
+  () => require("./fakes/netInfo").fakeNetInfo,
 );
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
@@ -15,6 +18,7 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("expo-camera", () => require("./fakes/camera").fakeExpoCamera);
 jest.mock("expo-crypto", () => ({
   randomUUID: require("node:crypto").randomUUID,
 }));
@@ -23,4 +27,6 @@ jest.mock("expo-crypto", () => ({
 afterEach(() => {
   jest.clearAllTimers();
   resetFakeAsyncStorage();
+  resetFakeCamera();
+  resetFakeNetInfo();
 });

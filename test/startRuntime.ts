@@ -2,6 +2,7 @@ import { type Household, loadHousehold } from "@dev/samples/loadHousehold";
 import type { Services } from "@services/types";
 
 import { createRuntime, type Runtime } from "../src/runtime";
+import { createFakeProductFetcher } from "./fakes/productFetcher";
 
 const startedRuntimes: Runtime[] = [];
 
@@ -16,6 +17,7 @@ export async function startRuntime({
 }: RuntimeOptions = {}) {
   const runtime = createRuntime({
     platformDialogs: { openSettings: jest.fn() },
+    productFetcher: createFakeProductFetcher(),
     ...services,
   });
   startedRuntimes.push(runtime);

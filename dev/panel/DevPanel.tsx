@@ -10,6 +10,7 @@ import { AppText } from "@components/typography/AppText";
 import { lightColors, spacing } from "@constants/theme";
 
 import type { Runtime } from "../../src/runtime";
+import { offlineSwitch, setOfflineSwitch } from "../devNetwork";
 import { loadHousehold } from "../samples/loadHousehold";
 import { SAMPLES } from "../samples/samples";
 
@@ -44,6 +45,16 @@ export function DevPanel({ runtime, onClose }: DevPanelProps): ReactElement {
               }}
             />
           ))}
+          <MenuRow
+            icon={offlineSwitch.isOn ? "wifi" : "wifi-off"}
+            label={offlineSwitch.isOn ? "Go online" : "Go offline"}
+            onPress={() => {
+              void runtime.reduxStore.dispatch(
+                setOfflineSwitch(!offlineSwitch.isOn),
+              );
+              onClose();
+            }}
+          />
           <MenuRow
             icon="trash-can-outline"
             label="Erase all data"

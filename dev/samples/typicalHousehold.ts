@@ -1,3 +1,4 @@
+import { BARCODES } from "../products/cannedReplies";
 import type { Household, SampleItem } from "./loadHousehold";
 
 function createItems(
@@ -17,7 +18,12 @@ export function createTypicalHousehold(): Household {
       note: "Ripe ones, for tonight",
       storeName: "Market",
     },
-    { name: "Oat granola", storeName: "Market" },
+    {
+      name: "Oat granola",
+      storeName: "Market",
+      barcode: BARCODES.granola,
+      productId: BARCODES.granola,
+    },
     { name: "Tomatoes", quantity: 500, unit: "g", storeName: "Market" },
     { name: "Sourdough bread", storeName: "Bakery" },
     { name: "Croissants", quantity: 4, storeName: "Bakery" },

@@ -12,5 +12,6 @@ export const MAX_LIST_COUNT = 100;
 export const MAX_STORE_COUNT = 100;
 export const MAX_ITEM_COUNT = 1000;
 export const MAX_HISTORY_ENTRY_COUNT = 5000;
+export const MAX_CACHED_PRODUCT_COUNT = 1000;
 export const MAX_SUGGESTION_COUNT = 8;
 export const MAX_RECENT_LIST_COUNT = 5;

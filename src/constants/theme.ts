@@ -82,6 +82,23 @@ export function getStoreTint(colorIndex: number | undefined): string {
   return getStoreColor(colorIndex) + TINT_ALPHA_HEX;
 }
 
+export const NUTRI_SCORE_COLORS = {
+  a: { background: "#00803D", letter: "#FFFFFF" },
+  b: { background: "#87BD25", letter: "#18211B" },
+  c: { background: "#FFCC00", letter: "#18211B" },
+  d: { background: "#EF7D00", letter: "#18211B" },
+  e: { background: "#DC2F0F", letter: "#FFFFFF" },
+};
+
+export const NUTRIENT_LEVEL_COLORS = {
+  low: "#2E9457",
+  moderate: "#E0A010",
+  high: "#DC4840",
+};
+
+/** Drawn over the camera's picture, in both themes. */
+export const VIEWFINDER_COLORS = { frame: "#FFFFFF", mask: "#000000A6" };
+
 export const fontFamilies = {
   regular: "Figtree_400Regular",
   medium: "Figtree_500Medium",

@@ -10,16 +10,20 @@ import {
 
 import type { Services } from "@services/types";
 
+import { connectivitySlice } from "./connectivity/connectivitySlice";
 import { historySlice } from "./history/historySlice";
 import { listsSlice } from "./lists/listsSlice";
+import { productsSlice } from "./products/productsSlice";
 import { settingsSlice } from "./settings/settingsSlice";
 import { storageStatusSlice } from "./storageStatus/storageStatusSlice";
 import { storesSlice } from "./stores/storesSlice";
 import { toastSlice } from "./toast/toastSlice";
 
 const rootReducer = combineSlices(
+  connectivitySlice,
   historySlice,
   listsSlice,
+  productsSlice,
   settingsSlice,
   storageStatusSlice,
   storesSlice,

@@ -9,6 +9,7 @@ import type { Settings } from "@domain/settings";
 import type { Store } from "@domain/stores/types";
 
 import { HISTORY_KEY, LIST_KEY_PREFIX, SETTINGS_KEY, STORES_KEY } from "./keys";
+import { loadProducts, type StoredProducts } from "./loadProducts";
 import { type ReadFailure, type ReadResult, readValue } from "./readValue";
 import { historySchema } from "./schemas/history";
 import { listOrTombstoneSchema } from "./schemas/list";
@@ -21,6 +22,7 @@ export type StoredData = {
   stores?: Collection<Store>;
   history?: History;
   settings?: Settings;
+  products: StoredProducts;
   readFailures: ReadFailure[];
 };
 
@@ -40,17 +42,19 @@ function collectLists(
 export async function loadStoredData(): Promise<StoredData> {
   const keys = await AsyncStorage.getAllKeys();
   const listKeys = keys.filter((key) => key.startsWith(LIST_KEY_PREFIX));
-  const [lists, stores, history, settings] = await Promise.all([
+  const [lists, stores, history, settings, products] = await Promise.all([
     Promise.all(listKeys.map((key) => readValue(key, listOrTombstoneSchema))),
     readValue(STORES_KEY, storesSchema),
     readValue(HISTORY_KEY, historySchema),
     readValue(SETTINGS_KEY, settingsSchema),
+    loadProducts(keys),
   ]);
   return {
     lists: collectLists(lists),
     stores: stores.value,
     history: history.value,
     settings: settings.value,
+    products,
     readFailures: [...lists, stores, history, settings].flatMap(
       ({ failure }) => failure ?? [],
     ),

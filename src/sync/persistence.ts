@@ -6,15 +6,35 @@ import {
 } from "@state/storageStatus/storageStatusSlice";
 import {
   getListKey,
+  getProductKey,
   HISTORY_KEY,
+  REJECTED_BARCODES_KEY,
   SETTINGS_KEY,
   STORES_KEY,
 } from "@storage/keys";
+import type { StoredProducts } from "@storage/loadProducts";
 import { loadStoredData } from "@storage/loadStoredData";
 import {
   createStorageWriter,
   type StorageWriter,
 } from "@storage/storageWriter";
+
+/** Each product has its own key, because Android limits one value to about 2 MB. */
+function saveChangedProducts(
+  writer: StorageWriter,
+  previous: StoredProducts,
+  current: StoredProducts,
+): void {
+  for (const barcode of Object.keys({
+    ...previous.records,
+    ...current.records,
+  })) {
+    if (current.records[barcode] !== previous.records[barcode])
+      writer.writeValue(getProductKey(barcode), current.records[barcode]);
+  }
+  if (current.rejectedBarcodes !== previous.rejectedBarcodes)
+    writer.writeValue(REJECTED_BARCODES_KEY, current.rejectedBarcodes);
+}
 
 function saveChangedValues(
   writer: StorageWriter,
@@ -40,6 +60,8 @@ function saveChangedValues(
     writer.writeValue(HISTORY_KEY, current.history);
   if (current.settings !== previous.settings)
     writer.writeValue(SETTINGS_KEY, current.settings);
+  if (current.products !== previous.products)
+    saveChangedProducts(writer, previous.products, current.products);
 }
 
 /** Loads the stored data into the Redux store, then saves every later change. */

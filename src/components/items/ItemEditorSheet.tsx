@@ -9,6 +9,7 @@ import { FormSection } from "../forms/FormSection";
 import { NameField } from "../forms/NameField";
 import { TextField } from "../forms/TextField";
 import { Sheet } from "../layout/Sheet";
+import { ProductInfoRow } from "../products/ProductInfoRow";
 import { StorePicker } from "../stores/StorePicker";
 import { AmountField } from "./AmountField";
 import { useItemForm } from "./useItemForm";
@@ -74,6 +75,7 @@ export function ItemEditorSheet({
           onSubmitEditing={handleSave}
         />
       </FormSection>
+      {item.productId !== null && <ProductInfoRow barcode={item.productId} />}
     </Sheet>
   );
 }

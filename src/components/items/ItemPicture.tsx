@@ -1,30 +1,22 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { radii, sizes } from "@constants/theme";
-import { createThemedStyles, useStyles } from "@hooks/useStyles";
 
+import { ImageTile } from "../media/ImageTile";
 import { AppText } from "../typography/AppText";
 
-export function ItemPicture({ name }: { name: string }): ReactElement {
-  const styles = useStyles(themedStyles);
+type ItemPictureProps = { name: string; imageUrl?: string | null };
+
+export function ItemPicture({
+  name,
+  imageUrl,
+}: ItemPictureProps): ReactElement {
   const [initial = ""] = Array.from(name);
   return (
-    <View aria-hidden style={styles.tile}>
+    <ImageTile imageUrl={imageUrl} size={sizes.tile} borderRadius={radii.tile}>
       <AppText weight="bold" color="mutedText" allowFontScaling={false}>
         {initial.toUpperCase()}
       </AppText>
-    </View>
+    </ImageTile>
   );
 }
-
-const themedStyles = createThemedStyles((colors) => ({
-  tile: {
-    alignItems: "center",
-    justifyContent: "center",
-    width: sizes.tile,
-    height: sizes.tile,
-    borderRadius: radii.tile,
-    backgroundColor: colors.tile,
-  },
-}));

@@ -3,11 +3,13 @@ import { StyleSheet, View } from "react-native";
 
 import { getStoreColor, sizes, spacing } from "@constants/theme";
 import type { Item } from "@domain/items/types";
+import { describeProduct } from "@domain/products/formatProduct";
 import { formatAmount } from "@domain/quantity/formatAmount";
 import { useDecimalSeparator } from "@hooks/useDecimalSeparator";
-import { useAppDispatch } from "@state/hooks";
+import { useAppDispatch, useAppSelector } from "@state/hooks";
 import { deleteItem } from "@state/items/deleteItemThunks";
 import { moveItemByOffset } from "@state/items/moveItemThunks";
+import { selectProduct } from "@state/products/productSelectors";
 
 import { getAccessibilityActionProps } from "../buttons/accessibilityActions";
 import { DragTouchable } from "../buttons/DragTouchable";
@@ -39,6 +41,9 @@ export function ItemRow({
 }: ItemRowProps): ReactElement {
   const dispatch = useAppDispatch();
   const amountText = formatAmount(item, useDecimalSeparator());
+  const productDetails = useAppSelector(
+    (state) => selectProduct(state, item.productId)?.details,
+  );
 
   const swipeActions: SwipeAction[] = [
     {
@@ -71,7 +76,9 @@ export function ItemRow({
         <DragTouchable
           aria-label={`Edit ${item.name}`}
           accessibilityValue={{
-            text: [amountText, item.note].filter(Boolean).join(", "),
+            text: [amountText, describeProduct(productDetails), item.note]
+              .filter(Boolean)
+              .join(", "),
           }}
           isDraggable={!item.checked}
           onPress={() => onEdit(item)}
@@ -80,7 +87,11 @@ export function ItemRow({
             item.checked ? swipeActions : [...moveActions, ...swipeActions],
           )}
         >
-          <ItemSummary item={item} amountText={amountText} />
+          <ItemSummary
+            item={item}
+            amountText={amountText}
+            productDetails={productDetails}
+          />
         </DragTouchable>
       </View>
     </SwipeRow>

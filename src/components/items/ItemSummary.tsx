@@ -3,23 +3,30 @@ import { View } from "react-native";
 
 import { radii, spacing } from "@constants/theme";
 import type { Item } from "@domain/items/types";
+import type { ProductDetails } from "@domain/products/types";
 import { createThemedStyles, useStyles } from "@hooks/useStyles";
 
+import { ProductCaption } from "../products/ProductCaption";
 import { AppText } from "../typography/AppText";
 import { ItemPicture } from "./ItemPicture";
 
-type ItemSummaryProps = { item: Item; amountText: string };
+type ItemSummaryProps = {
+  item: Item;
+  amountText: string;
+  productDetails: ProductDetails | undefined;
+};
 
-/** An item's picture, name, note and amount, in one row. */
+/** An item's picture, name, product, note and amount, in one row. */
 export function ItemSummary({
   item,
   amountText,
+  productDetails,
 }: ItemSummaryProps): ReactElement {
   const styles = useStyles(themedStyles);
   return (
     <View style={styles.summary}>
       <View style={item.checked && styles.checkedPicture}>
-        <ItemPicture name={item.name} />
+        <ItemPicture name={item.name} imageUrl={productDetails?.thumbnailUrl} />
       </View>
       <View style={styles.text}>
         <AppText
@@ -30,6 +37,7 @@ export function ItemSummary({
         >
           {item.name}
         </AppText>
+        {productDetails && <ProductCaption details={productDetails} />}
         {item.note !== null && (
           <AppText variant="caption" color="mutedText" numberOfLines={2}>
             {item.note}

@@ -1,5 +1,6 @@
 import { MAX_HISTORY_ENTRY_COUNT } from "@constants/limits";
 
+import { isNamedByBarcode } from "../barcodes/parseBarcode";
 import { type Amount, DEFAULT_AMOUNT } from "../quantity/types";
 import type { EditContext } from "../records/types";
 import { createVersion } from "../records/version";
@@ -30,11 +31,14 @@ export function findHistoryEntryByBarcode(
   return history.entries.find((entry) => entry.barcode === barcode);
 }
 
+/** An item that is still named by its barcode is not recorded: it would be a useless suggestion. */
 export function recordItemUse(
   history: History,
   use: ItemUse,
   context: EditContext,
 ): History {
+  if (isNamedByBarcode(use)) return history;
+
   const previous = findHistoryEntry(history, use.name);
   const entry: HistoryEntry = {
     nameKey: getNameKey(use.name),

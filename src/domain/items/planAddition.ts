@@ -1,5 +1,6 @@
 import { MAX_ITEM_COUNT } from "@constants/limits";
 
+import { isNamedByBarcode } from "../barcodes/parseBarcode";
 import type { ShoppingList } from "../lists/types";
 import { addAmounts } from "../quantity/arithmetic";
 import { compareBySortIndex, getNextSortIndex } from "../records/sortOrder";
@@ -24,7 +25,7 @@ export type Addition = {
 };
 
 /**
- * Adds the amount of `draft` to `item`, which keeps its note, store and product
+ * Adds the amount of `draft` to `item`, which keeps its name, note, store and product
  * and gains those that it lacks. Returns undefined when the amounts do not add.
  */
 export function mergeDuplicate(
@@ -40,9 +41,10 @@ export function mergeDuplicate(
   const hasStore = findStoreById(storeIndex, item.storeId) !== undefined;
   const storeId = hasStore ? item.storeId : (draft.storeId ?? item.storeId);
   const note = item.note ?? draft.note;
+  const name = isNamedByBarcode(item) ? draft.name : item.name;
   return editItem(
     item,
-    { ...amount, storeId, note, barcode, productId },
+    { ...amount, name, storeId, note, barcode, productId },
     context,
   );
 }
@@ -50,6 +52,18 @@ export function mergeDuplicate(
 function inheritDetails(draft: ItemDraft, doneItem: Item): ItemDraft {
   const { barcode, productId } = draft.barcode === null ? doneItem : draft;
   return { ...draft, note: draft.note ?? doneItem.note, barcode, productId };
+}
+
+/** Equal names are duplicates, and so are two scans of one barcode while one of them has no real name. */
+export function isDuplicate(
+  item: Item,
+  draft: Pick<ItemDraft, "name" | "barcode">,
+): boolean {
+  if (getNameKey(item.name) === getNameKey(draft.name)) return true;
+  return (
+    item.barcode === draft.barcode &&
+    (isNamedByBarcode(item) || isNamedByBarcode(draft))
+  );
 }
 
 /** Decides whether `draft` merges into an open item, replaces a done one or gets a new row. */
@@ -60,9 +74,8 @@ export function planAddition(
   context: EditContext,
 ): Result<Addition> {
   const items = Object.values(list.items.records);
-  const nameKey = getNameKey(draft.name);
   const duplicates = items
-    .filter((item) => getNameKey(item.name) === nameKey)
+    .filter((item) => isDuplicate(item, draft))
     .sort(compareBySortIndex);
 
   for (const openItem of duplicates.filter((item) => !item.checked)) {

@@ -15,9 +15,12 @@ import { createEditContext } from "../editContext";
 import { addToHistory } from "../history/historyThunks";
 import { selectList } from "../lists/listSelectors";
 import { commitListChanges } from "../lists/listThunks";
+import { selectIsProductRejected } from "../products/productSelectors";
+import { productRejectionChanged } from "../products/productsSlice";
 import type { AppThunk } from "../reduxStore";
 import { selectStoreIndex } from "../stores/storeSelectors";
 import { showUndoToast } from "../toast/toastSlice";
+import { updateItem } from "./editItemThunks";
 
 /** An omitted `quantity` or `storeId` gives the item the default and leaves the remembered value in history. */
 export type ItemInput = Partial<ItemDraft> & { name: string };
@@ -75,7 +78,7 @@ export function addItem(
   };
 }
 
-/** Adds `name` with its remembered amount and store; `fallbackStoreId` applies when it has no store. */
+/** Adds `name` with its remembered amount, store and product; `fallbackStoreId` applies when it has no store. */
 export function addRememberedItem(
   listId: string,
   name: string,
@@ -87,6 +90,9 @@ export function addRememberedItem(
       return dispatch(addItem(listId, { name, storeId: fallbackStoreId }));
 
     const { stores } = selectStoreIndex(getState(), listId);
+    const { barcode } = entry;
+    const isLinked =
+      barcode !== null && !selectIsProductRejected(getState(), barcode);
     return dispatch(
       addItem(listId, {
         name: entry.displayName,
@@ -94,7 +100,36 @@ export function addRememberedItem(
         unit: entry.lastUnit,
         storeId:
           findStoreByName(stores, entry.lastStoreName)?.id ?? fallbackStoreId,
+        barcode,
+        productId: isLinked ? barcode : null,
       }),
+    );
+  };
+}
+
+type ScannedItemInput = {
+  name: string;
+  storeId: string | null;
+  barcode: string;
+  /** Whether the user chose "Not this product". The choice is remembered for `barcode`. */
+  isRejected: boolean;
+};
+
+export function addScannedItem(
+  listId: string,
+  { isRejected, ...input }: ScannedItemInput,
+): AppThunk<Result<Item>> {
+  return (dispatch) => {
+    const { barcode } = input;
+    const productId = isRejected ? null : barcode;
+    const item = dispatch(addItem(listId, { ...input, productId }));
+    if (!item.ok) return item;
+
+    dispatch(productRejectionChanged({ barcode, isRejected }));
+    // A merge keeps the open item's link, which this scan's choice overrides.
+    if (item.value.barcode !== barcode) return item;
+    return createSuccess(
+      dispatch(updateItem(item.value, { productId })) ?? item.value,
     );
   };
 }

@@ -1,0 +1,23 @@
+import type { ReactElement } from "react";
+
+import { ProductHeader } from "@components/products/ProductHeader";
+import type { ProductDetails } from "@domain/products/types";
+
+import { Attribution } from "./Attribution";
+import { IngredientsSection } from "./IngredientsSection";
+import { NutritionSection } from "./NutritionSection";
+
+export function ProductFacts({
+  details,
+}: {
+  details: ProductDetails;
+}): ReactElement {
+  return (
+    <>
+      <ProductHeader details={details} variant="page" />
+      <IngredientsSection ingredientsText={details.ingredientsText} />
+      <NutritionSection nutrition={details.nutrition} />
+      <Attribution pageUrl={details.pageUrl} />
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from "react";
+
+import { LOOKUP_HEADLINES } from "@components/products/lookupHeadlines";
+import {
+  ProductHeader,
+  ProductHeaderSkeleton,
+} from "@components/products/ProductHeader";
+import { describeProduct } from "@domain/products/formatProduct";
+import type { ProductDetails } from "@domain/products/types";
+import { useAnnouncement } from "@hooks/useAnnouncement";
+import type { ProductLookup } from "@hooks/useProductLookup";
+
+import { PreviewNotice } from "./PreviewNotice";
+
+const MESSAGES = {
+  notFound: "Give it a name. Punnet will remember it for the next scan.",
+  pending: "Add it anyway. The details will fill in when you're back online.",
+  error: "Try again, or add it now and Punnet will keep trying.",
+};
+
+function FoundProduct({ details }: { details: ProductDetails }): ReactElement {
+  useAnnouncement(
+    [details.name, describeProduct(details)].filter(Boolean).join(", "),
+  );
+  return <ProductHeader details={details} variant="card" />;
+}
+
+type PreviewHeaderProps = { lookup: ProductLookup; isRejected: boolean };
+
+export function PreviewHeader({
+  lookup,
+  isRejected,
+}: PreviewHeaderProps): ReactElement {
+  if (isRejected) {
+    return (
+      <PreviewNotice
+        icon="pencil-outline"
+        title="Name it yourself"
+        message="Punnet will use your name for this barcode, without product details."
+      />
+    );
+  }
+  switch (lookup.lookupState) {
+    case "loading":
+      return <ProductHeaderSkeleton variant="card" />;
+    case "found":
+      return <FoundProduct details={lookup.details} />;
+    default:
+      return (
+        <PreviewNotice
+          {...LOOKUP_HEADLINES[lookup.lookupState]}
+          message={MESSAGES[lookup.lookupState]}
+        />
+      );
+  }
+}

@@ -1,0 +1,82 @@
+import type { ReactElement } from "react";
+
+import { Button } from "@components/buttons/Button";
+import { FieldError } from "@components/forms/FieldError";
+import { NameField } from "@components/forms/NameField";
+import { Sheet } from "@components/layout/Sheet";
+import { useOpenProductDetail } from "@components/products/useOpenProductDetail";
+import { StorePicker } from "@components/stores/StorePicker";
+import type { Scan } from "@domain/barcodes/types";
+import type { Item } from "@domain/items/types";
+import { useProductLookup } from "@hooks/useProductLookup";
+import { selectIsOnline } from "@state/connectivity/connectivitySlice";
+import { useAppSelector } from "@state/hooks";
+
+import type { ScanTarget } from "../hooks/useScanDefaults";
+import { useScanForm } from "../hooks/useScanForm";
+import { PreviewFootnote } from "./PreviewFootnote";
+import { PreviewHeader } from "./PreviewHeader";
+
+type ProductPreviewSheetProps = {
+  scan: Scan;
+  target: ScanTarget;
+  onClose: (addedItem?: Item) => void;
+};
+
+export function ProductPreviewSheet({
+  scan,
+  target,
+  onClose,
+}: ProductPreviewSheetProps): ReactElement {
+  const isOnline = useAppSelector(selectIsOnline);
+  const openProductDetail = useOpenProductDetail(scan.barcode);
+  const { lookup, retryLookup } = useProductLookup(scan);
+  const form = useScanForm(scan, lookup, target);
+
+  const lookupState = form.isRejected ? undefined : lookup.lookupState;
+  const hasFailed = lookupState === "error" || lookupState === "pending";
+
+  function handleAdd(): void {
+    const item = form.submitItem();
+    if (item) onClose(item);
+  }
+
+  return (
+    <Sheet
+      hasUnsavedChanges={form.hasTypedText}
+      onClose={() => onClose()}
+      actions={
+        <>
+          {lookupState === "found" && (
+            <Button
+              label="Details"
+              variant="tinted"
+              onPress={openProductDetail}
+            />
+          )}
+          {hasFailed && isOnline && (
+            <Button label="Retry" variant="tinted" onPress={retryLookup} />
+          )}
+          <Button label="Add to list" icon="plus" isWide onPress={handleAdd} />
+        </>
+      }
+    >
+      <PreviewHeader lookup={lookup} isRejected={form.isRejected} />
+      <PreviewFootnote lookup={lookup} form={form} />
+      {form.addError !== undefined && <FieldError message={form.addError} />}
+      {form.isNameVisible && (
+        <NameField
+          aria-label="Item name"
+          placeholder={hasFailed ? "Optional" : "What is it called?"}
+          autoFocus={form.isNameNeeded}
+          selectTextOnFocus={form.name === scan.digits}
+          value={form.name}
+          error={form.nameError}
+          onChangeText={form.setName}
+          onSubmitEditing={handleAdd}
+        />
+      )}
+      <StorePicker selection={form.storeSelection} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,100 @@
+import { useState } from "react";
+
+import {
+  type StoreSelection,
+  useStoreSelection,
+} from "@components/stores/useStoreSelection";
+import type { Scan } from "@domain/barcodes/types";
+import { isDuplicate } from "@domain/items/planAddition";
+import type { Item } from "@domain/items/types";
+import { getItemName } from "@domain/products/getItemName";
+import { getFailureMessage } from "@domain/result";
+import { normalizeText } from "@domain/text/normalizeText";
+import { parseItemName } from "@domain/text/parseText";
+import type { ProductLookup } from "@hooks/useProductLookup";
+import { useAppDispatch, useAppSelector } from "@state/hooks";
+import { addScannedItem } from "@state/items/addItemThunks";
+import { selectItems } from "@state/lists/listSelectors";
+
+import { type ScanTarget, useScanDefaults } from "./useScanDefaults";
+
+export type ScanForm = {
+  name: string;
+  nameError: string | undefined;
+  /** Why the list refused the item. */
+  addError: string | undefined;
+  isNameVisible: boolean;
+  /** True when no lookup will supply a name, and the user has not given one before. */
+  isNameNeeded: boolean;
+  isRejected: boolean;
+  isAlreadyOnList: boolean;
+  hasTypedText: boolean;
+  storeSelection: StoreSelection;
+  setName: (name: string) => void;
+  toggleRejection: () => void;
+  /** Returns the added item, or undefined when it shows an error instead. */
+  submitItem: () => Item | undefined;
+};
+
+export function useScanForm(
+  { barcode, digits }: Scan,
+  { lookupState, details }: ProductLookup,
+  target: ScanTarget,
+): ScanForm {
+  const dispatch = useAppDispatch();
+  const items = useAppSelector((state) => selectItems(state, target.listId));
+  const defaults = useScanDefaults(barcode, target);
+  const storeSelection = useStoreSelection(target.listId, defaults.storeId);
+  const [isRejected, setIsRejected] = useState(defaults.isRejected);
+  const [typedName, setTypedName] = useState<string>();
+  const [hasAddAttempt, setHasAddAttempt] = useState(false);
+  const [addError, setAddError] = useState<string>();
+
+  const productName = details?.name ? getItemName(details.name) : undefined;
+  const customName = defaults.name === productName ? undefined : defaults.name;
+  const knownName = isRejected ? customName : (customName ?? productName);
+  const name =
+    typedName ?? knownName ?? (lookupState === "notFound" ? digits : "");
+
+  const isNameRequired = isRejected || lookupState === "found";
+  const itemName = isNameRequired ? name : normalizeText(name) || digits;
+  const nameError = getFailureMessage(parseItemName(itemName));
+
+  function submitItem(): Item | undefined {
+    setHasAddAttempt(true);
+    if (nameError) return undefined;
+    const store = storeSelection.confirmSelection();
+    if (!store.ok) return undefined;
+
+    const storeId = store.value?.id ?? null;
+    const item = dispatch(
+      addScannedItem(target.listId, {
+        name: itemName,
+        storeId,
+        barcode,
+        isRejected,
+      }),
+    );
+    setAddError(getFailureMessage(item));
+    return item.ok ? item.value : undefined;
+  }
+
+  const isNamedByLookup =
+    lookupState === "loading" || (productName !== undefined && !customName);
+  return {
+    name,
+    nameError: hasAddAttempt ? nameError : undefined,
+    addError,
+    isNameVisible: isRejected || typedName !== undefined || !isNamedByLookup,
+    isNameNeeded: !knownName && (isNameRequired || lookupState === "notFound"),
+    isRejected,
+    isAlreadyOnList: items.some(
+      (item) => !item.checked && isDuplicate(item, { name: itemName, barcode }),
+    ),
+    hasTypedText: Boolean(typedName || storeSelection.newStoreName),
+    storeSelection,
+    setName: setTypedName,
+    toggleRejection: () => setIsRejected(!isRejected),
+    submitItem,
+  };
+}
