@@ -25,6 +25,12 @@ const replySchema = z.discriminatedUnion("status", [
 
 const gradeSchema = z.enum([...NUTRI_SCORE_GRADES, "unknown"]).catch("unknown");
 
+/** A bare number, such as "24", does not say what it measures. */
+const packSizeSchema = textSchema
+  .pipe(z.string().regex(/[^\d\s.,]/))
+  .nullable()
+  .catch(null);
+
 function findFirstText(values: unknown[]): string | null {
   return values.map((value) => textSchema.parse(value)).find(Boolean) ?? null;
 }
@@ -43,7 +49,7 @@ function parseDetails(
   return {
     name: readText(listLocalizedFields("product_name", languageCode)),
     brand: findFirstText(textSchema.parse(product.brands)?.split(",") ?? []),
-    packSize: textSchema.parse(product.quantity),
+    packSize: packSizeSchema.parse(product.quantity),
     pageUrl: getProductPageUrl(barcode),
     imageUrl: imageUrl ?? thumbnailUrl,
     thumbnailUrl: thumbnailUrl ?? imageUrl,

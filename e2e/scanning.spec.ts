@@ -1,0 +1,69 @@
+import { BARCODES, createProductReply } from "@dev/products/cannedReplies";
+
+import { getButton, getCheckbox, getField } from "./support/actions";
+import { expect, test } from "./support/fixtures";
+import {
+  createCameraLaunchOptions,
+  openScanner,
+  PRODUCT_API_PATTERN,
+  typeBarcode,
+  UNCANNED_BARCODE,
+} from "./support/scanning";
+
+test.use({ launchOptions: createCameraLaunchOptions(BARCODES.nutella) });
+
+test("the camera reads 3017620422003, and Nutella lands on the list with grade E", async ({
+  context,
+  page,
+}) => {
+  await context.grantPermissions(["camera"]);
+  await openScanner(page);
+
+  await expect(page.getByRole("img", { name: "Nutri-Score E" })).toBeVisible();
+  await getButton(page, "Add to list").click();
+  await getButton(page, "Done · 1 added").click();
+
+  await expect(
+    getButton(page, "Edit Nutella").getByText("E", { exact: true }),
+  ).toBeVisible();
+});
+
+test("after an HTTP 404, typing replaces the prefilled barcode", async ({
+  page,
+}) => {
+  await page.route(PRODUCT_API_PATTERN, (route) =>
+    route.fulfill({ status: 404, json: { status: 0 } }),
+  );
+  await openScanner(page);
+  await typeBarcode(page, UNCANNED_BARCODE);
+
+  const nameField = getField(page, "Item name");
+  await expect(nameField).toHaveValue(UNCANNED_BARCODE);
+  await expect
+    .poll(() => page.evaluate(() => String(getSelection())))
+    .toBe(UNCANNED_BARCODE);
+  await page.keyboard.type("Plum jam");
+
+  await expect(nameField).toHaveValue("Plum jam");
+});
+
+test("an item scanned offline takes its product's name after reconnecting", async ({
+  context,
+  page,
+}) => {
+  const reply = createProductReply(UNCANNED_BARCODE, { product_name: "Kefir" });
+  await page.route(PRODUCT_API_PATTERN, (route) =>
+    route.fulfill({ json: reply.data }),
+  );
+  await openScanner(page);
+  await context.setOffline(true);
+  await typeBarcode(page, UNCANNED_BARCODE);
+  await expect(page.getByText("Can't look up now")).toBeVisible();
+  await getButton(page, "Add to list").click();
+  await getButton(page, "Done · 1 added").click();
+  await expect(getCheckbox(page, UNCANNED_BARCODE)).toBeVisible();
+
+  await context.setOffline(false);
+
+  await expect(getCheckbox(page, "Kefir")).toBeVisible();
+});

@@ -1,0 +1,133 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { BARCODES, createProductReply } from "@dev/products/cannedReplies";
+import { setOnline } from "@test/fakes/netInfo";
+import { buildLinkedItem, DAY_MS } from "@test/products";
+import { advanceTime, fillField, pressButton } from "@test/renderApp";
+import { renderScanner, scanAndAdd, scanBarcode } from "@test/scanning";
+import { getItems } from "@test/startRuntime";
+
+test("a slow lookup does not block adding, and names the item when it ends", async () => {
+  const { runtime, productFetcher } = await renderScanner();
+  productFetcher.latencyMs = 5000;
+  await scanBarcode(BARCODES.nutella);
+  expect(screen.getByLabelText("Looking up the product")).toBeOnTheScreen();
+
+  await pressButton("Add to list");
+  await advanceTime(5000);
+
+  expect(getItems(runtime)).toMatchObject([{ name: "Nutella" }]);
+});
+
+test.each([
+  [29, 0],
+  [31, 1],
+])(
+  "a product cached %d days ago shows without a loading state, and makes %d requests",
+  async (dayCount, requestCount) => {
+    const { productFetcher } = await renderScanner([
+      buildLinkedItem(BARCODES.nutella),
+    ]);
+    Object.assign(productFetcher, { requests: [], latencyMs: 5000 });
+    jest.setSystemTime(Date.now() + dayCount * DAY_MS);
+
+    await scanBarcode(BARCODES.nutella);
+
+    expect(screen.getByLabelText("Nutri-Score E")).toBeOnTheScreen();
+    expect(productFetcher.requests).toHaveLength(requestCount);
+  },
+);
+
+test("a product without a grade is Not rated", async () => {
+  await renderScanner();
+
+  await scanBarcode(BARCODES.notRated);
+
+  expect(screen.getByText("Not rated")).toBeOnTheScreen();
+});
+
+test("a product without a name asks for one", async () => {
+  await renderScanner();
+
+  await scanAndAdd(BARCODES.nameless);
+
+  expect(screen.getByText("Give the item a name.")).toBeOnTheScreen();
+});
+
+test("a product whose name exceeds an item's limit is added in one tap", async () => {
+  const { runtime } = await renderScanner();
+
+  await scanAndAdd(BARCODES.longest);
+
+  expect(getItems(runtime)[0]?.name).toMatch(/^Extra mature.*black…$/);
+});
+
+test("an overlong typed name gets a message and stays in the field", async () => {
+  await renderScanner();
+  await scanBarcode(BARCODES.unknown);
+
+  fillField("Item name", "a".repeat(81));
+  await pressButton("Add to list");
+
+  expect(screen.getByText(/^Use up to 80 characters/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Item name")).toHaveDisplayValue("a".repeat(81));
+});
+
+test("Retry after an error shows the product", async () => {
+  const { productFetcher } = await renderScanner();
+  await scanBarcode(BARCODES.malformed);
+  productFetcher.replies[BARCODES.malformed] = createProductReply(
+    BARCODES.malformed,
+    { product_name: "Kefir" },
+  );
+
+  await pressButton("Retry");
+
+  expect(screen.getByText("Kefir")).toBeOnTheScreen();
+});
+
+test("a product that arrives during typing leaves the typed name alone", async () => {
+  setOnline(false);
+  await renderScanner();
+  await scanBarcode(BARCODES.granola);
+  fillField("Item name", "Cereal");
+
+  await act(async () => setOnline(true));
+
+  expect(screen.getByLabelText("Nutri-Score B")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Item name")).toHaveDisplayValue("Cereal");
+});
+
+test("a product that is already on the list says so, and merges into its row", async () => {
+  const { runtime } = await renderScanner([{ name: "nutella" }]);
+
+  await scanBarcode(BARCODES.nutella);
+  expect(screen.getByText("Already on the list")).toBeOnTheScreen();
+  await pressButton("Add to list");
+
+  expect(getItems(runtime)).toMatchObject([
+    { quantity: 2, productId: BARCODES.nutella },
+  ]);
+});
+
+test("a second offline scan gives its name to the row that had none", async () => {
+  setOnline(false);
+  const { runtime } = await renderScanner();
+  await scanAndAdd("042563008123");
+
+  await scanBarcode("0042563008123");
+  fillField("Item name", "Tofu");
+  await pressButton("Add to list");
+
+  expect(getItems(runtime)).toMatchObject([{ name: "Tofu", quantity: 2 }]);
+});
+
+test("the preview is still open after Details and Back", async () => {
+  await renderScanner();
+  await scanBarcode(BARCODES.nutella);
+
+  await pressButton("Details");
+  await pressButton("Back");
+
+  expect(screen.getByText("Add to list")).toBeOnTheScreen();
+});
