@@ -67,3 +67,14 @@ test("an item scanned offline takes its product's name after reconnecting", asyn
 
   await expect(getCheckbox(page, "Kefir")).toBeVisible();
 });
+
+test("the name field and Add to list fit above a small phone's keyboard", async ({
+  page,
+}) => {
+  await openScanner(page);
+  await page.setViewportSize({ width: 375, height: 400 });
+  await typeBarcode(page, BARCODES.unknown);
+
+  await expect(getField(page, "Item name")).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, "Add to list")).toBeInViewport({ ratio: 1 });
+});

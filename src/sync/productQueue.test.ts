@@ -128,6 +128,14 @@ test("a UPC-E product that was scanned on another phone is tried in both forms",
   ]);
 });
 
+test("a product link that is not a barcode is never requested", async () => {
+  const { productFetcher } = await startProductRuntime([
+    buildLinkedItem("constructor"),
+  ]);
+
+  expect(productFetcher.requests).toEqual([]);
+});
+
 test("a damaged cached product is fetched again without a warning", async () => {
   deviceStorage.values.set(getProductKey(BARCODES.granola), "{damaged");
 

@@ -34,7 +34,11 @@ function requestCameraPermissionsAsync() {
 }
 
 export const fakeExpoCamera = {
-  Camera: { getCameraPermissionsAsync, requestCameraPermissionsAsync },
+  useCameraPermissions: () => [
+    null,
+    requestCameraPermissionsAsync,
+    getCameraPermissionsAsync,
+  ],
   CameraView: (props: object) =>
     createElement(View, { ...props, testID: "camera" }),
 };

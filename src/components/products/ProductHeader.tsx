@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { radii, spacing } from "@constants/theme";
 import type { ProductDetails } from "@domain/products/types";
@@ -12,6 +12,9 @@ import { AppText } from "../typography/AppText";
 import { NutriScoreBadge } from "./NutriScoreBadge";
 
 const IMAGE_SIZES = { card: 96, page: 116 };
+const MAX_HEADING_NAME_LENGTH = 36;
+/** Above this font scale, the text goes under the picture. */
+const MAX_ROW_FONT_SCALE = 1.3;
 
 /** "card" is the compact form for a sheet; "page" lies on a screen's background and never truncates. */
 type Variant = keyof typeof IMAGE_SIZES;
@@ -26,11 +29,19 @@ export function ProductHeader({
 }): ReactElement {
   const styles = useStyles(themedStyles);
   const isCard = variant === "card";
+  const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
+  const name = details.name ?? "Unnamed product";
   const subtitle = [details.brand, details.packSize]
     .filter(Boolean)
     .join(" · ");
   return (
-    <View style={[styles.header, isCard && styles.card]}>
+    <View
+      style={[
+        styles.header,
+        isCard && styles.card,
+        isStacked && styles.stacked,
+      ]}
+    >
       <ImageTile
         imageUrl={details.imageUrl}
         size={IMAGE_SIZES[variant]}
@@ -39,14 +50,15 @@ export function ProductHeader({
       >
         <Icon name="barcode" size={44} color="mutedText" />
       </ImageTile>
-      <View style={styles.text}>
+      <View style={[styles.text, !isStacked && styles.rowText]}>
         <View>
           <AppText
             role="heading"
-            variant="heading"
+            variant={name.length > MAX_HEADING_NAME_LENGTH ? "body" : "heading"}
+            weight="bold"
             numberOfLines={isCard ? 2 : undefined}
           >
-            {details.name ?? "Unnamed product"}
+            {name}
           </AppText>
           {subtitle !== "" && (
             <AppText
@@ -88,7 +100,7 @@ export function ProductHeaderSkeleton({
       style={[styles.header, variant === "card" && styles.card]}
     >
       <Skeleton width={IMAGE_SIZES[variant]} height={IMAGE_SIZES[variant]} />
-      <View style={styles.text}>
+      <View style={[styles.text, styles.rowText]}>
         <Skeleton width="80%" height={26} />
         <Skeleton width="55%" height={16} />
         <Skeleton width={150} height={46} />
@@ -99,10 +111,12 @@ export function ProductHeaderSkeleton({
 
 const themedStyles = createThemedStyles((colors) => ({
   header: { flexDirection: "row", gap: 14 },
+  stacked: { flexDirection: "column" },
   card: {
     padding: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
-  text: { flex: 1, justifyContent: "center", gap: 6 },
+  text: { justifyContent: "center", gap: 6 },
+  rowText: { flex: 1 },
 }));

@@ -70,6 +70,12 @@ describe.each([
   });
 });
 
+test("a UPC-E code that the decoder expanded equals the printed one", () => {
+  expect(parseBarcode("0049000006346", "upc_e")).toEqual(
+    parseBarcode("04963406", "upc_e"),
+  );
+});
+
 test("an EAN-13 code has no UPC-E form", () => {
   expect(compressToUpcE("3017620422003")).toBeUndefined();
 });

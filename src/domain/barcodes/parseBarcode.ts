@@ -4,7 +4,7 @@ import { createFailure, createSuccess, type Result } from "../result";
 import { normalizeDigits } from "../text/normalizeDigits";
 import { normalizeText } from "../text/normalizeText";
 import type { Scan } from "./types";
-import { expandUpcE } from "./upcE";
+import { compressToUpcE, expandUpcE } from "./upcE";
 
 const SEPARATORS = /[\s\-\u2010-\u2015\u2212]/g;
 
@@ -43,9 +43,11 @@ function listCandidateCodes(digits: string, symbology?: string): string[] {
     : [upcA, digits];
 }
 
-/** `symbology` is the camera's `type`, or undefined for typed text. It matters only for eight digits. */
+/** `symbology` is the camera's `type`, or undefined for typed text. It only tells UPC-E from EAN-8. */
 export function parseBarcode(text: string, symbology?: string): Result<Scan> {
-  const digits = normalizeDigits(normalizeText(text)).replace(SEPARATORS, "");
+  const code = normalizeDigits(normalizeText(text)).replace(SEPARATORS, "");
+  // Some decoders report a UPC-E code already expanded.
+  const digits = symbology === "upc_e" ? (compressToUpcE(code) ?? code) : code;
   const issue = digitsSchema.safeParse(digits).error?.issues[0];
   if (issue) return createFailure(`Invalid barcode. ${issue.message}`);
 

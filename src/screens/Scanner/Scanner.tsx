@@ -54,7 +54,7 @@ export function Scanner({
     >
       <ThemeProvider colorScheme={hasViewfinder ? "dark" : colorScheme}>
         {hasViewfinder && (
-          <Viewfinder area={bodyLayout} hint={hint}>
+          <Viewfinder area={scan ? undefined : bodyLayout} hint={hint}>
             {isCameraActive && (
               <CameraView
                 barcodeScannerSettings={SCANNER_SETTINGS}

@@ -38,10 +38,13 @@ export function selectLookupCodes(
   );
 }
 
+/** The server accepts any text as `productId`, and only digits can be looked up. */
 const selectLinkedItemsOfList = createSelector(
   [(list: ShoppingList) => list.items.records],
   (itemsById) =>
-    Object.values(itemsById).filter((item) => item.productId !== null),
+    Object.values(itemsById).filter((item) =>
+      /^\d+$/.test(item.productId ?? ""),
+    ),
 );
 
 export const selectLinkedItems = createSelector(

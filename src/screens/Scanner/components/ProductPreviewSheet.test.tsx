@@ -86,17 +86,20 @@ test("Retry after an error shows the product", async () => {
   expect(screen.getByText("Kefir")).toBeOnTheScreen();
 });
 
-test("a product that arrives during typing leaves the typed name alone", async () => {
-  setOnline(false);
-  await renderScanner();
-  await scanBarcode(BARCODES.granola);
-  fillField("Item name", "Cereal");
+test.each(["Cereal", ""])(
+  "a product that arrives during typing leaves the name %j alone",
+  async (name) => {
+    setOnline(false);
+    await renderScanner();
+    await scanBarcode(BARCODES.granola);
+    fillField("Item name", name);
 
-  await act(async () => setOnline(true));
+    await act(async () => setOnline(true));
 
-  expect(screen.getByLabelText("Nutri-Score B")).toBeOnTheScreen();
-  expect(screen.getByLabelText("Item name")).toHaveDisplayValue("Cereal");
-});
+    expect(screen.getByLabelText("Nutri-Score B")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Item name")).toHaveDisplayValue(name);
+  },
+);
 
 test("a product that is already on the list says so, and merges into its row", async () => {
   const { runtime } = await renderScanner([{ name: "nutella" }]);

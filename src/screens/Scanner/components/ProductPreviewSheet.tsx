@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 
 import { Button } from "@components/buttons/Button";
 import { FieldError } from "@components/forms/FieldError";
-import { NameField } from "@components/forms/NameField";
 import { Sheet } from "@components/layout/Sheet";
 import { useOpenProductDetail } from "@components/products/useOpenProductDetail";
 import { StorePicker } from "@components/stores/StorePicker";
@@ -16,6 +15,7 @@ import type { ScanTarget } from "../hooks/useScanDefaults";
 import { useScanForm } from "../hooks/useScanForm";
 import { PreviewFootnote } from "./PreviewFootnote";
 import { PreviewHeader } from "./PreviewHeader";
+import { PreviewNameField } from "./PreviewNameField";
 
 type ProductPreviewSheetProps = {
   scan: Scan;
@@ -65,15 +65,10 @@ export function ProductPreviewSheet({
       <PreviewFootnote lookup={lookup} form={form} />
       {form.addError !== undefined && <FieldError message={form.addError} />}
       {form.isNameVisible && (
-        <NameField
-          aria-label="Item name"
-          placeholder={hasFailed ? "Optional" : "What is it called?"}
-          autoFocus={form.isNameNeeded}
-          selectTextOnFocus={form.name === scan.digits}
-          value={form.name}
-          error={form.nameError}
-          onChangeText={form.setName}
-          onSubmitEditing={handleAdd}
+        <PreviewNameField
+          form={form}
+          digits={scan.digits}
+          onSubmit={handleAdd}
         />
       )}
       <StorePicker selection={form.storeSelection} />

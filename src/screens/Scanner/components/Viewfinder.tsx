@@ -46,7 +46,7 @@ function createBoxPath({ x, y, width, height }: LayoutRectangle): string {
 }
 
 type ViewfinderProps = PropsWithChildren<{
-  /** The part of the screen that the controls leave free. Undefined until it is measured. */
+  /** The part of the screen that the controls leave free. Undefined hides the framing box. */
   area: LayoutRectangle | undefined;
   hint: string;
 }>;

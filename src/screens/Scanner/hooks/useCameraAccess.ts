@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { Camera } from "expo-camera";
+import { useCameraPermissions } from "expo-camera";
 import { useEffect, useRef, useState } from "react";
 
 import { useIsInForeground } from "./useIsInForeground";
@@ -19,6 +19,9 @@ type CameraAccess = {
 export function useCameraAccess(): CameraAccess {
   const isFocused = useIsFocused();
   const isInForeground = useIsInForeground();
+  const [, requestPermission, getPermission] = useCameraPermissions({
+    get: false,
+  });
   const [status, setStatus] = useState<CameraStatus>("checking");
   const [retryCount, setRetryCount] = useState(0);
   // Android's permission dialog sends the app to the background, so asking on each return would loop.
@@ -26,7 +29,7 @@ export function useCameraAccess(): CameraAccess {
 
   useEffect(() => {
     async function updateStatus(): Promise<void> {
-      let permission = await Camera.getCameraPermissionsAsync();
+      let permission = await getPermission();
       if (
         !permission.granted &&
         permission.canAskAgain &&
@@ -34,12 +37,12 @@ export function useCameraAccess(): CameraAccess {
       ) {
         hasRequestedRef.current = true;
         setStatus("requesting");
-        permission = await Camera.requestCameraPermissionsAsync();
+        permission = await requestPermission();
       }
       setStatus(permission.granted ? "granted" : "denied");
     }
     if (isInForeground) updateStatus().catch(() => setStatus("failed"));
-  }, [isInForeground, retryCount]);
+  }, [getPermission, isInForeground, requestPermission, retryCount]);
 
   return {
     status,

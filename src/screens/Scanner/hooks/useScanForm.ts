@@ -24,6 +24,8 @@ export type ScanForm = {
   /** Why the list refused the item. */
   addError: string | undefined;
   isNameVisible: boolean;
+  /** False when the barcode can stand in for a blank name. */
+  isNameRequired: boolean;
   /** True when no lookup will supply a name, and the user has not given one before. */
   isNameNeeded: boolean;
   isRejected: boolean;
@@ -60,6 +62,11 @@ export function useScanForm(
   const itemName = isNameRequired ? name : normalizeText(name) || digits;
   const nameError = getFailureMessage(parseItemName(itemName));
 
+  function toggleRejection(): void {
+    setIsRejected(!isRejected);
+    if (typedName === "") setTypedName(undefined);
+  }
+
   function submitItem(): Item | undefined {
     setHasAddAttempt(true);
     if (nameError) return undefined;
@@ -86,6 +93,7 @@ export function useScanForm(
     nameError: hasAddAttempt ? nameError : undefined,
     addError,
     isNameVisible: isRejected || typedName !== undefined || !isNamedByLookup,
+    isNameRequired,
     isNameNeeded: !knownName && (isNameRequired || lookupState === "notFound"),
     isRejected,
     isAlreadyOnList: items.some(
@@ -94,7 +102,7 @@ export function useScanForm(
     hasTypedText: Boolean(typedName || storeSelection.newStoreName),
     storeSelection,
     setName: setTypedName,
-    toggleRejection: () => setIsRejected(!isRejected),
+    toggleRejection,
     submitItem,
   };
 }

@@ -1,6 +1,6 @@
 import type { BarcodeScanningResult } from "expo-camera";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { parseBarcode } from "@domain/barcodes/parseBarcode";
@@ -9,6 +9,7 @@ import type { Scan } from "@domain/barcodes/types";
 import type { Item } from "@domain/items/types";
 
 const DEFAULT_HINT = "Point at a barcode";
+const HINT_DURATION_MS = 4000;
 
 type ScanSession = {
   /** The scan whose preview is open. */
@@ -25,6 +26,12 @@ export function useScanSession(): ScanSession {
   const [scan, setScan] = useState<Scan | null>(null);
   const [addedItems, setAddedItems] = useState<Item[]>([]);
   const [hint, setHint] = useState(DEFAULT_HINT);
+
+  useEffect(() => {
+    if (hint === DEFAULT_HINT) return undefined;
+    const timeout = setTimeout(() => setHint(DEFAULT_HINT), HINT_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [hint]);
 
   function openPreview(nextScan: Scan): void {
     readFilter.pauseScanning();
