@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { PixelRatio, View } from "react-native";
 
 import { radii, spacing } from "@constants/theme";
 import type { Item } from "@domain/items/types";
@@ -9,6 +9,9 @@ import { createThemedStyles, useStyles } from "@hooks/useStyles";
 import { ProductCaption } from "../products/ProductCaption";
 import { AppText } from "../typography/AppText";
 import { ItemPicture } from "./ItemPicture";
+
+/** The amount wraps below the text when it would leave the text less than this width. */
+const MIN_TEXT_WIDTH = 88;
 
 type ItemSummaryProps = {
   item: Item;
@@ -28,29 +31,36 @@ export function ItemSummary({
       <View style={item.checked && styles.checkedPicture}>
         <ItemPicture name={item.name} imageUrl={productDetails?.thumbnailUrl} />
       </View>
-      <View style={styles.text}>
-        <AppText
-          weight="medium"
-          color={item.checked ? "mutedText" : "text"}
-          numberOfLines={3}
-          style={item.checked && styles.checkedName}
+      <View style={styles.details}>
+        <View
+          style={[
+            styles.text,
+            { flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale() },
+          ]}
         >
-          {item.name}
-        </AppText>
-        {productDetails && <ProductCaption details={productDetails} />}
-        {item.note !== null && (
-          <AppText variant="caption" color="mutedText" numberOfLines={2}>
-            {item.note}
+          <AppText
+            weight="medium"
+            color={item.checked ? "mutedText" : "text"}
+            numberOfLines={3}
+            style={item.checked && styles.checkedName}
+          >
+            {item.name}
           </AppText>
+          {productDetails && <ProductCaption details={productDetails} />}
+          {item.note !== null && (
+            <AppText variant="caption" color="mutedText" numberOfLines={2}>
+              {item.note}
+            </AppText>
+          )}
+        </View>
+        {amountText !== "" && (
+          <View style={styles.amountPill}>
+            <AppText variant="label" style={styles.amount}>
+              {amountText}
+            </AppText>
+          </View>
         )}
       </View>
-      {amountText !== "" && (
-        <View style={styles.amountPill}>
-          <AppText variant="label" style={styles.amount}>
-            {amountText}
-          </AppText>
-        </View>
-      )}
     </View>
   );
 }
@@ -58,10 +68,18 @@ export function ItemSummary({
 const themedStyles = createThemedStyles((colors) => ({
   summary: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   checkedPicture: { opacity: 0.55 },
-  text: { flex: 1 },
+  details: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
   checkedName: { textDecorationLine: "line-through" },
   amountPill: {
-    maxWidth: "36%",
+    maxWidth: "100%",
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
     borderRadius: radii.card,

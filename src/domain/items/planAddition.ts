@@ -51,7 +51,14 @@ export function mergeDuplicate(
 
 function inheritDetails(draft: ItemDraft, doneItem: Item): ItemDraft {
   const { barcode, productId } = draft.barcode === null ? doneItem : draft;
-  return { ...draft, note: draft.note ?? doneItem.note, barcode, productId };
+  const name = isNamedByBarcode(doneItem) ? draft.name : doneItem.name;
+  return {
+    ...draft,
+    name,
+    note: draft.note ?? doneItem.note,
+    barcode,
+    productId,
+  };
 }
 
 /** Equal names are duplicates, and so are two scans of one barcode while one of them has no real name. */
