@@ -1,6 +1,7 @@
 """Runs a server as a child process on loopback, for tests and benchmarks."""
 
 import os
+import secrets
 import socket
 import subprocess
 import sys
@@ -22,6 +23,15 @@ class ServerProcess:
     url: str
     pid: int
     log_path: Path
+
+
+def build_production_environment(database_url: str, worker_count: int) -> dict[str, str]:
+    return {
+        "DATABASE_URL": database_url,
+        "SECRET_KEY": secrets.token_hex(32),
+        "PUBLIC_URL": "https://punnet.test",
+        "WEB_CONCURRENCY": str(worker_count),
+    }
 
 
 @contextmanager
