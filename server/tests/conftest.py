@@ -9,13 +9,20 @@ from fastapi.testclient import TestClient
 from app.main import create_app
 from dev.database import create_temporary_database
 from dev.identity import FakeIdentityVerifier
-from dev.server_process import run_server
+from dev.server_process import build_production_environment, run_server
 from dev.settings import build_settings
-from tests.support.api import get_json, sign_in
+from tests.support.api import get_json, sign_in, wait_until_healthy
 from tests.support.polling import TIMEOUT_SECONDS
 
-hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, max_examples=30)
+hypothesis.settings.register_profile(
+    "seeded",
+    derandomize=True,
+    deadline=None,
+    max_examples=30,
+    suppress_health_check=[hypothesis.HealthCheck.too_slow],
+)
 hypothesis.settings.load_profile("seeded")
+hypothesis.settings.register_profile("thorough", derandomize=False, max_examples=500)
 
 
 def build_client(settings, identity_verifier=None):
@@ -23,6 +30,10 @@ def build_client(settings, identity_verifier=None):
     return TestClient(
         create_app(settings, identity_verifier, lambda _request: "https://punnet.test")
     )
+
+
+def build_http_client(process):
+    return httpx2.Client(base_url=process.url, timeout=TIMEOUT_SECONDS, trust_env=False)
 
 
 @pytest.fixture(scope="session")
@@ -49,17 +60,14 @@ def secret_key(settings):
 
 @pytest.fixture(scope="session")
 def production_environment(database_url, secret_key):
-    return {
-        "DATABASE_URL": database_url,
-        "SECRET_KEY": secret_key,
-        "PUBLIC_URL": "https://punnet.test",
-    }
+    return build_production_environment(database_url, worker_count=1) | {"SECRET_KEY": secret_key}
 
 
 @pytest.fixture(scope="module")
 def client(settings):
     """A client of an app that runs in the test process."""
     with build_client(settings) as test_client:
+        wait_until_healthy(test_client)
         yield test_client
 
 
@@ -72,19 +80,19 @@ def start_app(settings):
         )
 
 
-@pytest.fixture(scope="module")
+@pytest.fixture(scope="session")
 def server(database_url):
     """A second server process, with the same database and secret as `client`."""
     with run_server("dev", {"DATABASE_URL": database_url}) as process:
+        with build_http_client(process) as http_client:
+            wait_until_healthy(http_client)
         yield process
 
 
 @pytest.fixture
 def connect_client():
     with ExitStack() as stack:
-        yield lambda process: stack.enter_context(
-            httpx2.Client(base_url=process.url, timeout=TIMEOUT_SECONDS, trust_env=False)
-        )
+        yield lambda process: stack.enter_context(build_http_client(process))
 
 
 @pytest.fixture

@@ -5,6 +5,7 @@ from itertools import chain
 from app.core.constants import MAX_BATCH_SIZE
 from app.models.ids import generate_id
 from dev.records import build_batch, build_header, build_item
+from tests.support.polling import wait_until
 
 
 def get_json(response):
@@ -14,6 +15,11 @@ def get_json(response):
 
 def get_error(response):
     return response.status_code, response.json().get("code")
+
+
+def wait_until_healthy(client):
+    """A worker accepts requests before its LISTEN connection is up, but refuses sockets."""
+    wait_until(lambda: client.get("/health").is_success)
 
 
 def create_nonce(client):
