@@ -28,6 +28,7 @@ def build_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         version="1.0.0",
         lifespan=lifespan,
         openapi_url=None,
+        redirect_slashes=False,
         generate_unique_id_function=lambda route: to_camel(route.name),
         separate_input_output_schemas=False,
     )

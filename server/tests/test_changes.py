@@ -89,3 +89,15 @@ def test_page_is_compressed(owner, list_id):
     response = owner.send_request("GET", f"/lists/{list_id}/changes")
 
     assert response.headers["Content-Encoding"] == "gzip"
+
+
+def test_page_is_never_cached(owner, list_id):
+    response = owner.send_request("GET", f"/lists/{list_id}/changes")
+
+    assert response.headers["Cache-Control"] == "no-store"
+
+
+def test_refusal_is_never_cached(non_member, list_id):
+    response = non_member.send_request("GET", f"/lists/{list_id}/changes")
+
+    assert response.headers["Cache-Control"] == "no-store"

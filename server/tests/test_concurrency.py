@@ -5,6 +5,7 @@ import pytest
 
 from dev.records import build_item, build_tombstone, edit_record
 from tests.support.api import get_error, get_json, index_items
+from tests.support.database import get_blocked_pids, hold_list_lock
 from tests.support.polling import wait_until
 
 WRITER_COUNT = 8
@@ -15,19 +16,12 @@ WRITES_PER_WRITER = 20
 def queue_requests(database, database_url, list_id):
     """Make requests wait for the list's lock in the given order, then release it."""
 
-    def count_blocked_queries():
-        return database.execute(
-            "SELECT count(*) FROM pg_stat_activity"
-            " WHERE datname = current_database() AND wait_event_type = 'Lock'"
-        ).fetchone()[0]
-
     def run_requests(*requests):
         futures = []
-        with ThreadPoolExecutor() as executor, psycopg.connect(database_url) as lock_holder:
-            lock_holder.execute("SELECT FROM shared_lists WHERE id = %s FOR UPDATE", [list_id])
+        with ThreadPoolExecutor() as executor, hold_list_lock(database_url, list_id):
             for request in requests:
                 futures.append(executor.submit(request))
-                wait_until(lambda: count_blocked_queries() == len(futures))
+                wait_until(lambda: len(get_blocked_pids(database)) == len(futures))
         return [future.result() for future in futures]
 
     return run_requests
@@ -112,3 +106,15 @@ def test_owner_and_participant_can_delete_their_accounts_at_once(
     )
 
     assert [response.status_code for response in responses] == [200, 200]
+
+
+def test_preview_is_unaffected_by_a_simultaneous_deletion_of_the_owner(
+    client, database, database_url, owner, code
+):
+    with ThreadPoolExecutor() as executor, psycopg.connect(database_url) as connection:
+        connection.execute("LOCK users")
+        preview = executor.submit(client.get, f"/invites/{code}")
+        wait_until(lambda: get_blocked_pids(database))
+        connection.execute("DELETE FROM users WHERE id = %s", [owner.id])
+
+    assert get_json(preview.result())["ownerDisplayName"] == "Alex"

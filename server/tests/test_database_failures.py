@@ -1,16 +1,19 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 from sqlalchemy import make_url
 
 from dev.records import build_item
 from dev.server_process import find_free_port
 from tests.support.api import ApiUser, get_error, get_json, sign_in
-from tests.support.database import terminate_connections
+from tests.support.database import get_blocked_pids, hold_list_lock, terminate_connections
 from tests.support.polling import wait_until
 from tests.support.sockets import subscribe_to_events
 
 
 @pytest.fixture
-def offline_client(start_app):
+def offline_client(start_app, monkeypatch):
+    monkeypatch.setattr("app.api.socket_registry.DELIVERY_TIMEOUT_SECONDS", 0)
     return start_app(database_url=f"postgresql://127.0.0.1:{find_free_port()}/punnet")
 
 
@@ -67,6 +70,18 @@ def test_retry_succeeds_after_the_pool_is_disconnected(start_app, database_url, 
     assert statuses == [503, 200]
 
 
+def test_shutdown_during_a_query_is_a_temporary_error(start_app, database, database_url):
+    user = sign_in(start_app())
+    list_id = user.create_list()
+
+    with ThreadPoolExecutor() as executor, hold_list_lock(database_url, list_id):
+        write = executor.submit(user.put_item, build_item(list_id))
+        wait_until(lambda: get_blocked_pids(database))
+        database.execute("SELECT pg_terminate_backend(%s, 5000)", get_blocked_pids(database))
+
+    assert get_error(write.result()) == (503, "service_unavailable")
+
+
 def test_failed_commit_is_not_acknowledged(server, connect_client, fail_writes):
     user = sign_in(connect_client(server))
     list_id = user.create_list()
@@ -90,3 +105,17 @@ def test_log_holds_no_token_code_or_list_content(server, connect_client, fail_wr
     log = server.log_path.read_text()
     private_values = [user.access_token, code, "Surprise party", item["name"], item["id"]]
     assert [value for value in private_values if value in log] == []
+
+
+def test_log_holds_no_content_of_an_invalid_stored_record(server, connect_client, database):
+    user = sign_in(connect_client(server))
+    item = user.add_item(user.create_list())
+    database.execute(
+        "UPDATE list_records SET document = document || %s WHERE id = %s",
+        ['{"note": ["Anniversary"]}', item["id"]],
+    )
+
+    user.send_request("GET", f"/lists/{item['listId']}/changes")
+
+    wait_until(lambda: "items.0.note" in server.log_path.read_text())
+    assert "Anniversary" not in server.log_path.read_text()

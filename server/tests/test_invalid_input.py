@@ -173,3 +173,9 @@ def test_unknown_route_is_not_reported_as_an_unshared_list(client):
 
 def test_wrong_method_is_refused(client):
     assert get_error(client.put("/health")) == (405, "method_not_allowed")
+
+
+def test_trailing_slash_is_not_redirected(client):
+    response = client.get("/invites/code%2F", follow_redirects=False)
+
+    assert get_error(response) == (404, "route_not_found")

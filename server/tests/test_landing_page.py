@@ -15,6 +15,10 @@ def test_page_links_to_the_app(client, code):
     assert f'href="punnet://i/{code}"' in client.get(f"/i/{code}").text
 
 
+def test_link_works_with_a_trailing_slash(client, code):
+    assert client.get(f"/i/{code}/").status_code == 200
+
+
 def test_page_offers_the_link_to_copy(client, code):
     assert f'value="https://punnet.test/i/{code}"' in client.get(f"/i/{code}").text
 

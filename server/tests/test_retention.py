@@ -2,14 +2,17 @@ import asyncio
 import os
 import subprocess
 import sys
+from concurrent.futures import ThreadPoolExecutor
 
+import psycopg
 import pytest
 
 from app.core.database import open_database
+from app.core.tokens import hash_token
 from app.services.retention import delete_expired_data
 from dev.server_process import SERVER_DIRECTORY
 from tests.support.api import create_nonce, get_json, sign_in_as_guest
-from tests.support.database import count_rows, dump_tables, expire_rows
+from tests.support.database import count_rows, dump_tables, expire_rows, get_blocked_pids
 from tests.support.polling import wait_until
 from tests.support.processes import run_module
 
@@ -62,6 +65,22 @@ def test_only_guests_are_deleted_with_their_last_session(
 
     assert owner.get_member_names(list_id) == ["Alex", "Sam"]
     assert guest.id not in dump_tables(database)
+
+
+def test_job_does_not_deadlock_with_a_request(
+    owner, list_id, database, database_url, run_retention
+):
+    owner.create_invitation(list_id)
+    last_code = owner.create_invitation(list_id)
+    expire_rows(database, "invitations")
+
+    with ThreadPoolExecutor() as executor, psycopg.connect(database_url) as request:
+        request.execute("DELETE FROM invitations WHERE code_hash = %s", [hash_token(last_code)])
+        job = executor.submit(run_retention)
+        wait_until(lambda: job.done() or get_blocked_pids(database))
+        request.execute("DELETE FROM invitations WHERE list_id = %s", [list_id])
+
+    assert job.exception() is None
 
 
 def test_celery_runs_the_job_and_purges_its_message(client, database, database_url):

@@ -79,7 +79,7 @@ def test_stale_rename_is_ignored(owner, list_id):
 
 def test_header_accepts_only_name_and_icon(participant, list_id):
     header = build_header(list_id)
-    edited_header = edit_record(header, 1, role="owner", isShared=False, sortIndex=5)
+    edited_header = edit_record(header, 1, role="owner", isShared=False, sortIndex=5, createdAt=0)
 
     get_json(participant.upload_batch(list_id, header=edited_header))
 

@@ -9,6 +9,7 @@ from fastapi.responses import JSONResponse, Response
 from sqlalchemy import exc as database_errors
 from starlette.exceptions import HTTPException
 
+from app.api.cache_control import NO_STORE_HEADERS
 from app.api.pages import PAGE_PATH_PREFIX, render_error_page
 from app.core.errors import ApiError, ErrorCode
 from app.schemas.common import ErrorResponse
@@ -61,7 +62,8 @@ def build_error_response(request: Request, code: ErrorCode, message: str) -> Res
     if request.scope["path"].startswith(PAGE_PATH_PREFIX):
         return render_error_page(status)
     body = ErrorResponse(code=code, message=message)
-    return JSONResponse(body.model_dump(), status, HEADERS_BY_STATUS.get(status))
+    headers = NO_STORE_HEADERS | HEADERS_BY_STATUS.get(status, {})
+    return JSONResponse(body.model_dump(), status, headers)
 
 
 def add_error_handlers(app: FastAPI) -> None:

@@ -5,12 +5,13 @@ from http import HTTPStatus
 from fastapi.responses import HTMLResponse
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
+from app.api.cache_control import NO_STORE_HEADERS
 from app.core.constants import INVITATION_LIFETIME
 
 PAGE_PATH_PREFIX = "/i/"
 # The URL contains the code, so a page is never cached, indexed or sent as a referrer.
 PAGE_HEADERS = {
-    "Cache-Control": "no-store",
+    **NO_STORE_HEADERS,
     "Content-Security-Policy": "default-src 'self'; base-uri 'none'; frame-ancestors 'none'",
     "Referrer-Policy": "no-referrer",
     "X-Content-Type-Options": "nosniff",

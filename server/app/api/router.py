@@ -1,5 +1,6 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
+from app.api.cache_control import disable_caching
 from app.api.error_responses import declare_errors
 from app.api.routes import (
     account,
@@ -15,12 +16,13 @@ from app.api.routes import (
 from app.core.errors import ErrorCode
 
 router = APIRouter(
+    dependencies=[Depends(disable_caching)],
     responses=declare_errors(
         ErrorCode.BODY_TOO_LARGE,
         ErrorCode.INVALID_REQUEST,
         ErrorCode.INTERNAL_ERROR,
         ErrorCode.SERVICE_UNAVAILABLE,
-    )
+    ),
 )
 router.include_router(changes.router)
 router.include_router(sharing.router)

@@ -11,6 +11,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.settings import DatabaseSettings
 
+# A connection that the network silently dropped would otherwise stay checked out of the pool.
+QUERY_TIMEOUT_SECONDS = 30
+
 SessionFactory = async_sessionmaker[AsyncSession]
 
 
@@ -32,6 +35,11 @@ async def open_database(settings: DatabaseSettings) -> AsyncIterator[SessionFact
         await engine.dispose()
 
 
+async def begin_snapshot(database: AsyncSession) -> None:
+    """Make every query of the transaction see the same data. Call it before the first one."""
+    await database.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+
+
 def build_psycopg_url(database_url: str) -> str:
     """Return the SQLAlchemy URL for synchronous clients: Alembic and Celery."""
     url = make_url(database_url).set(drivername="postgresql+psycopg")
@@ -43,6 +51,7 @@ async def _open_connection(database_url: str) -> "asyncpg.Connection[asyncpg.Rec
     try:
         return await asyncpg.connect(
             database_url,
+            command_timeout=QUERY_TIMEOUT_SECONDS,
             # Releases the list locks of a worker whose machine fails during a transaction.
             server_settings={"idle_in_transaction_session_timeout": "30s"},
         )

@@ -36,7 +36,12 @@ class Schema(BaseModel):
     """JSON in camelCase. Values are never coerced, and unknown keys are dropped."""
 
     model_config = ConfigDict(
-        alias_generator=to_camel, validate_by_name=True, serialize_by_alias=True, strict=True
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        strict=True,
+        # Keeps list content out of logged exceptions.
+        hide_input_in_errors=True,
     )
 
 

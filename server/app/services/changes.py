@@ -5,6 +5,7 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.constants import MAX_PAGE_SIZE
+from app.core.database import begin_snapshot
 from app.models import Membership, RecordKind, SharedList, User
 from app.schemas.changes import ChangesPage
 from app.schemas.common import to_timestamp
@@ -26,8 +27,7 @@ _SELECT_LIST_WITH_MEMBERS = (
 async def get_changes(
     database: AsyncSession, list_id: str, user_id: str, since: str | None
 ) -> ChangesPage:
-    # One snapshot for the access check, the revision and the records.
-    await database.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    await begin_snapshot(database)
     shared_list, participants = await _load_list(database, list_id, user_id)
     known_revision = _get_known_revision(shared_list, since)
     records = await load_changed_records(database, list_id, known_revision or 0, MAX_PAGE_SIZE + 1)

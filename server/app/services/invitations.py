@@ -7,6 +7,7 @@ from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.constants import INVITATION_LIFETIME
+from app.core.database import begin_snapshot
 from app.core.errors import ApiError, ErrorCode
 from app.core.tokens import hash_token
 from app.models import Invitation, Membership, RecordKind, SharedList
@@ -60,6 +61,7 @@ async def get_invited_list(database: AsyncSession, code: str, *, lock: bool = Fa
 
 
 async def preview_invitation(database: AsyncSession, code: str) -> InvitationPreview:
+    await begin_snapshot(database)
     shared_list = await get_invited_list(database, code)
     header = ListHeader.model_validate(shared_list.header)
     owner = await get_user(database, shared_list.owner_id)

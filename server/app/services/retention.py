@@ -2,6 +2,8 @@
 
 from datetime import UTC, datetime
 
+from sqlalchemy import Delete
+from sqlalchemy.orm import Mapped
 from sqlmodel import col, delete, exists, select
 
 from app.core.database import SessionFactory
@@ -10,11 +12,12 @@ from app.services.accounts import delete_user
 
 
 async def delete_expired_data(session_factory: SessionFactory) -> None:
-    now = datetime.now(UTC)
     async with session_factory.begin() as database:
-        await database.exec(delete(Invitation).where(col(Invitation.expires_at) <= now))
-        await database.exec(delete(Nonce).where(col(Nonce.expires_at) <= now))
-        await database.exec(delete(UserSession).where(col(UserSession.expires_at) <= now))
+        await database.exec(_build_expiry_statement(Invitation, col(Invitation.code_hash)))
+        await database.exec(_build_expiry_statement(Nonce, col(Nonce.nonce_hash)))
+        await database.exec(
+            _build_expiry_statement(UserSession, col(UserSession.refresh_token_hash))
+        )
         result = await database.exec(
             select(User.id).where(
                 col(User.apple_subject).is_(None),
@@ -27,3 +30,15 @@ async def delete_expired_data(session_factory: SessionFactory) -> None:
     for guest_id in guest_ids:
         async with session_factory.begin() as database:
             await delete_user(database, guest_id)
+
+
+def _build_expiry_statement(
+    model: type[Invitation | Nonce | UserSession], primary_key: Mapped[bytes]
+) -> Delete:
+    """Skip locked rows: a request that deletes them in another order would deadlock with this."""
+    expired_keys = (
+        select(primary_key)
+        .where(model.expires_at <= datetime.now(UTC))
+        .with_for_update(skip_locked=True)
+    )
+    return delete(model).where(primary_key.in_(expired_keys))

@@ -31,8 +31,8 @@ async def apply_changes(
         if merged != stored.get(key):
             changed[key] = merged
     header = shared_list.header
-    if batch.header is not None:
-        header = _merge_document(header, batch.header.model_dump())
+    if header is not None and batch.header is not None:
+        header = _merge_header(header, batch.header.model_dump())
     if not changed and header == shared_list.header:
         return
 
@@ -51,6 +51,11 @@ def _merge_document(existing: Document | None, document: Document) -> Document:
     return merge_record(existing or document, document)
 
 
+def _merge_header(stored: Document, uploaded: Document) -> Document:
+    """An upload changes only the name and the icon."""
+    return merge_record(stored, uploaded) | {"createdAt": stored["createdAt"]}
+
+
 def _collect_documents(batch: ChangeBatch) -> dict[RecordKey, Document]:
     """Return one document per record, merging the entries of `batch` that share an id."""
     entries_by_kind = {
@@ -62,9 +67,7 @@ def _collect_documents(batch: ChangeBatch) -> dict[RecordKey, Document]:
         for entry in entries:
             document = entry.model_dump()
             key = RecordKey(kind, document["id"])
-            documents[key] = (
-                merge_record(documents[key], document) if key in documents else document
-            )
+            documents[key] = _merge_document(documents.get(key), document)
     return documents
 
 

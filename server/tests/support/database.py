@@ -1,3 +1,6 @@
+from contextlib import contextmanager
+
+import psycopg
 from psycopg import sql
 
 
@@ -32,3 +35,19 @@ def terminate_connections(database, application_name):
         [application_name],
     )
     assert result.rowcount > 0
+
+
+def get_blocked_pids(database):
+    """Return the process ids of the test database's connections that wait for a lock."""
+    rows = database.execute(
+        "SELECT pid FROM pg_stat_activity"
+        " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    )
+    return [pid for (pid,) in rows]
+
+
+@contextmanager
+def hold_list_lock(database_url, list_id):
+    with psycopg.connect(database_url) as connection:
+        connection.execute("SELECT FROM shared_lists WHERE id = %s FOR UPDATE", [list_id])
+        yield

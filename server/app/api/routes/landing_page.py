@@ -6,10 +6,11 @@ from app.api.pages import render_page
 from app.core.constants import APP_URL_SCHEME
 from app.services import invitations
 
-router = APIRouter(include_in_schema=False)
+router = APIRouter(include_in_schema=False, dependencies=[RATE_LIMIT])
 
 
-@router.get("/i/{code}", dependencies=[RATE_LIMIT])
+@router.get("/i/{code}")
+@router.get("/i/{code}/")
 async def show_invitation(
     code: str, database: Database, context: Context, public_url: PublicUrl
 ) -> HTMLResponse:
