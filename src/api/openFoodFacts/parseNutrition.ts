@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { omitImpossibleValues } from "@domain/products/omitImpossibleValues";
 import {
   type Nutrient,
   NUTRIENT_LEVELS,
@@ -68,9 +69,9 @@ export function parseNutrition(product: Fields): Nutrition {
   const isPrepared =
     Object.keys(soldValues).length === 0 &&
     Object.keys(preparedValues).length > 0;
-  return {
+  return omitImpossibleValues({
     unit: isLiquid(product) ? "ml" : "g",
     isPrepared,
     values: isPrepared ? preparedValues : soldValues,
-  };
+  });
 }

@@ -82,13 +82,13 @@ test.each([
   ],
   [
     "kJ converts when kcal is missing",
-    { energy_100g: 4184 },
-    { "energy-kcal": { amount: 1000 } },
+    { energy_100g: 2092 },
+    { "energy-kcal": { amount: 500 } },
   ],
   [
     "kcal wins over kJ",
-    { energy_100g: 4184, "energy-kcal_100g": 990 },
-    { "energy-kcal": { amount: 990 } },
+    { energy_100g: 2092, "energy-kcal_100g": 490 },
+    { "energy-kcal": { amount: 490 } },
   ],
   [
     "a modifier is kept",
@@ -110,6 +110,37 @@ test.each(["", "traces", null, -1])("the amount %j is missing", (amount) => {
   expect(
     parseDetails({ nutriments: { fat_100g: amount } })?.nutrition.values,
   ).toEqual({});
+});
+
+test.each([
+  ["more energy than pure fat", { "energy-kcal_100g": 1470 }],
+  ["more kJ than pure fat", { energy_100g: 6152 }],
+  ["more than 100 g in 100 g", { fiber_100g: 120 }],
+  ["more saturated fat than fat", { fat_100g: 0, "saturated-fat_100g": 6 }],
+  [
+    "more sugars than carbohydrates",
+    { carbohydrates_100g: 5, sugars_100g: 50 },
+  ],
+  ["a sum far above 100 g", { fat_100g: 60, carbohydrates_100g: 70 }],
+])("%s is impossible, and only the other values are kept", (_, nutriments) => {
+  const details = parseDetails({ nutriments: { ...nutriments, salt_100g: 1 } });
+
+  expect(Object.keys(details!.nutrition.values)).toEqual(["salt"]);
+});
+
+test.each([
+  [
+    "oil scaled up from a serving",
+    "g",
+    { "energy-kcal_100g": 929, fat_100g: 100 },
+  ],
+  ["syrup by volume", "ml", { carbohydrates_100g: 116, sugars_100g: 116 }],
+  ["a rounded label", "g", { carbohydrates_100g: 10, sugars_100g: 10.4 }],
+  ["a label without totals", "g", { "saturated-fat_100g": 6, sugars_100g: 9 }],
+])("both values of %s are kept", (_, unit, nutriments) => {
+  const details = parseDetails({ product_quantity_unit: unit, nutriments });
+
+  expect(Object.keys(details!.nutrition.values)).toHaveLength(2);
 });
 
 test("a product with only prepared values shows those", () => {
