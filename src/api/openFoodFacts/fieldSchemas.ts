@@ -14,7 +14,8 @@ export const textSchema = z
   .string()
   .transform((text) =>
     normalizeText(
-      decode(text)
+      // Text that was escaped twice, such as "&amp;quot;", needs two passes.
+      decode(decode(text))
         .replace(/<br\s*\/?>/gi, " ")
         .replace(HTML_TAG, ""),
     ),

@@ -13,9 +13,9 @@ export function expandUpcE(digits: string): string | undefined {
   return `${digits.slice(0, 6)}0000${patternDigit}${checkDigit}`;
 }
 
-/** Returns the UPC-E code that expands to the 13-digit `barcode`, if there is one. */
+/** Returns the UPC-E code that expands to the 12- or 13-digit `barcode`, if there is one. */
 export function compressToUpcE(barcode: string): string | undefined {
-  const upcA = barcode.replace(/^0/, "");
+  const upcA = barcode.padStart(13, "0").replace(/^0/, "");
   const candidates = [
     `${upcA.slice(0, 3)}${upcA.slice(8, 11)}${upcA.charAt(3)}`,
     `${upcA.slice(0, 4)}${upcA.slice(9, 11)}3`,
