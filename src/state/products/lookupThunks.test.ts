@@ -1,14 +1,18 @@
 import { MAX_CACHED_PRODUCT_COUNT } from "@constants/limits";
 import { BARCODES, createProductReply } from "@dev/products/cannedReplies";
+import { editItem } from "@domain/items/item";
+import { mergeFields } from "@domain/records/mergeRecord";
 import { getProductKey } from "@storage/keys";
+import { buildContext } from "@test/builders";
 import { deviceStorage } from "@test/fakes/asyncStorage";
+import { setOnline } from "@test/fakes/netInfo";
 import {
   buildLinkedItem,
   DAY_MS,
   getProduct,
   startProductRuntime,
 } from "@test/products";
-import { restartRuntime } from "@test/startRuntime";
+import { getItem, restartRuntime, startRuntime } from "@test/startRuntime";
 
 import type { Runtime } from "../../runtime";
 import { lookUpProduct } from "./lookupThunks";
@@ -119,4 +123,35 @@ test("a full cache drops its oldest unlinked product", async () => {
     (barcode) => deviceStorage.values.has(getProductKey(barcode)),
   );
   expect(savedBarcodes).toEqual([BARCODES.granola, "2", BARCODES.nutella]);
+});
+
+test("a name typed on another phone beats the name from a later lookup", async () => {
+  setOnline(false);
+  const { runtime } = await startProductRuntime([
+    buildLinkedItem(BARCODES.granola),
+  ]);
+  const remoteItem = editItem(
+    getItem(runtime, BARCODES.granola),
+    { name: "Breakfast" },
+    buildContext(Date.now() + 1000),
+  );
+  jest.advanceTimersByTime(5000);
+
+  setOnline(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(mergeFields(getItem(runtime, "Oat granola"), remoteItem).name).toBe(
+    "Breakfast",
+  );
+});
+
+test("a lookup that names an item keeps the amount remembered for that name", async () => {
+  const runtime = await startRuntime({
+    history: [{ name: "Oat granola", quantity: 2, unit: "pack" }],
+    lists: [{ name: "Weekly", items: [buildLinkedItem(BARCODES.granola)] }],
+  });
+
+  expect(runtime.reduxStore.getState().history.entries).toMatchObject([
+    { barcode: BARCODES.granola, lastQuantity: 2, lastUnit: "pack" },
+  ]);
 });

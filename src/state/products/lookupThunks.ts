@@ -1,5 +1,7 @@
 import { isNamedByBarcode } from "@domain/barcodes/parseBarcode";
 import type { LookupCodes } from "@domain/barcodes/types";
+import { editItem } from "@domain/items/item";
+import type { Item } from "@domain/items/types";
 import { getItemName } from "@domain/products/getItemName";
 import {
   getRateLimitDelay,
@@ -10,10 +12,14 @@ import {
   listEvictableBarcodes,
 } from "@domain/products/productCache";
 import type { LookupResult, Product } from "@domain/products/types";
+import { findStoreById } from "@domain/stores/storeIndex";
 
 import { selectIsOnline } from "../connectivity/connectivitySlice";
-import { saveItemEdit } from "../items/editItemThunks";
+import { createEditContext } from "../editContext";
+import { addToHistory } from "../history/historyThunks";
+import { commitListChanges } from "../lists/listThunks";
 import type { AppThunk } from "../reduxStore";
+import { selectStoreIndex } from "../stores/storeSelectors";
 import {
   selectIsLookingUp,
   selectLinkedBarcodes,
@@ -47,13 +53,32 @@ function fetchWithinRateLimit(
   };
 }
 
+function replacePlaceholderName(item: Item, name: string): AppThunk {
+  return (dispatch, getState) => {
+    // With `now` at 0, the version is the lowest that replaces the placeholder,
+    // so a name typed on another phone in the meantime wins the merge.
+    const context = { ...dispatch(createEditContext()), now: 0 };
+    const items = [editItem(item, { name }, context)];
+    dispatch(commitListChanges(item.listId, { items }));
+
+    const storeIndex = selectStoreIndex(getState(), item.listId);
+    dispatch(
+      addToHistory({
+        name,
+        storeName: findStoreById(storeIndex, item.storeId)?.name,
+        barcode: item.barcode ?? undefined,
+      }),
+    );
+  };
+}
+
 /** Gives the product's name to its items that are still named by their barcode. */
 function renameLinkedItems({ barcode, details }: Product): AppThunk {
   return (dispatch, getState) => {
     if (!details?.name) return;
     for (const item of selectLinkedItems(getState())) {
       if (item.productId === barcode && isNamedByBarcode(item))
-        dispatch(saveItemEdit(item, { name: getItemName(details.name) }));
+        dispatch(replacePlaceholderName(item, getItemName(details.name)));
     }
   };
 }
