@@ -1,3 +1,5 @@
+import type { Route } from "@playwright/test";
+
 import { BARCODES, createProductReply } from "@dev/products/cannedReplies";
 
 import { getButton, getCheckbox, getField } from "./support/actions";
@@ -26,6 +28,24 @@ test("the camera reads 3017620422003, and Nutella lands on the list with grade E
   await expect(
     getButton(page, "Edit Nutella").getByText("E", { exact: true }),
   ).toBeVisible();
+});
+
+test("the framing box moves above the preview, and back after it", async ({
+  context,
+  page,
+}) => {
+  await context.grantPermissions(["camera"]);
+  await openScanner(page);
+  await getButton(page, "Details").hover();
+  const sheetTop = (await page.getByRole("dialog").boundingBox())!.y;
+  const readBoxBottom = () =>
+    page
+      .getByTestId("framing-box")
+      .evaluate((box) => box.getBoundingClientRect().bottom);
+
+  await expect.poll(readBoxBottom).toBeLessThan(sheetTop);
+  await getButton(page, "Add to list").click();
+  await expect.poll(readBoxBottom).toBeGreaterThan(sheetTop);
 });
 
 test("after an HTTP 404, typing replaces the prefilled barcode", async ({
@@ -77,4 +97,21 @@ test("the name field and Add to list fit above a small phone's keyboard", async 
 
   await expect(getField(page, "Item name")).toBeInViewport({ ratio: 1 });
   await expect(getButton(page, "Add to list")).toBeInViewport({ ratio: 1 });
+});
+
+test("a late lookup leaves the focus in the store name that is being typed", async ({
+  page,
+}) => {
+  const routes: Route[] = [];
+  await page.route(PRODUCT_API_PATTERN, (route) => routes.push(route));
+  await openScanner(page);
+  await typeBarcode(page, UNCANNED_BARCODE);
+  await getButton(page, "New store…").click();
+  await getField(page, "Store name").fill("Farm");
+
+  await routes[0]!.fulfill({ status: 404, json: { status: 0 } });
+  await getField(page, "Item name").waitFor();
+  await page.keyboard.type(" shop");
+
+  await expect(getField(page, "Store name")).toHaveValue("Farm shop");
 });

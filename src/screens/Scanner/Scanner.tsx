@@ -1,6 +1,7 @@
 import { CameraView } from "expo-camera";
 import { type ReactElement, useState } from "react";
 import { type LayoutRectangle, StyleSheet, View } from "react-native";
+import { useSharedValue } from "react-native-reanimated";
 
 import { Button } from "@components/buttons/Button";
 import { ButtonRow } from "@components/buttons/ButtonRow";
@@ -35,6 +36,7 @@ export function Scanner({
     useScanSession();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [bodyLayout, setBodyLayout] = useState<LayoutRectangle>();
+  const sheetTop = useSharedValue(Infinity);
 
   const hasViewfinder = status === "checking" || status === "granted";
   const lastItem = addedItems.at(-1);
@@ -47,6 +49,7 @@ export function Scanner({
             key={scan.barcode}
             scan={scan}
             target={target}
+            sheetTop={sheetTop}
             onClose={closePreview}
           />
         )
@@ -54,7 +57,12 @@ export function Scanner({
     >
       <ThemeProvider colorScheme={hasViewfinder ? "dark" : colorScheme}>
         {hasViewfinder && (
-          <Viewfinder area={scan ? undefined : bodyLayout} hint={hint}>
+          <Viewfinder
+            area={bodyLayout}
+            hint={hint}
+            isSheetOpen={scan !== null}
+            sheetTop={sheetTop}
+          >
             {isCameraActive && (
               <CameraView
                 barcodeScannerSettings={SCANNER_SETTINGS}

@@ -14,9 +14,11 @@ import { PreviewNotice } from "./PreviewNotice";
 
 const MESSAGES = {
   notFound: "Give it a name. Punnet will remember it for the next scan.",
-  pending: "Add it anyway. The details will fill in when you're back online.",
+  pending: "Add it anyway. The details will fill in later.",
   error: "Try again, or add it now and Punnet will keep trying.",
 };
+const OFFLINE_MESSAGE =
+  "Add it anyway. The details will fill in when you're back online.";
 
 function FoundProduct({ details }: { details: ProductDetails }): ReactElement {
   useAnnouncement(
@@ -25,11 +27,16 @@ function FoundProduct({ details }: { details: ProductDetails }): ReactElement {
   return <ProductHeader details={details} variant="card" />;
 }
 
-type PreviewHeaderProps = { lookup: ProductLookup; isRejected: boolean };
+type PreviewHeaderProps = {
+  lookup: ProductLookup;
+  isRejected: boolean;
+  isOnline: boolean;
+};
 
 export function PreviewHeader({
   lookup,
   isRejected,
+  isOnline,
 }: PreviewHeaderProps): ReactElement {
   if (isRejected) {
     return (
@@ -49,7 +56,11 @@ export function PreviewHeader({
       return (
         <PreviewNotice
           {...LOOKUP_HEADLINES[lookup.lookupState]}
-          message={MESSAGES[lookup.lookupState]}
+          message={
+            lookup.lookupState === "pending" && !isOnline
+              ? OFFLINE_MESSAGE
+              : MESSAGES[lookup.lookupState]
+          }
         />
       );
   }

@@ -18,11 +18,13 @@ export function PreviewNameField({
 }: PreviewNameFieldProps): ReactElement {
   const { name, nameError, isNameNeeded, setName } = form;
   const inputRef = useRef<TextInput>(null);
+  // A lookup that ends late must not take the focus from the "New store…" field.
+  const shouldFocus = isNameNeeded && form.storeSelection.newStoreName === null;
 
   // iOS applies `selectTextOnFocus` to `focus()`, but not to `autoFocus`.
   useEffect(() => {
-    if (isNameNeeded) inputRef.current?.focus();
-  }, [isNameNeeded]);
+    if (shouldFocus) inputRef.current?.focus();
+  }, [shouldFocus]);
 
   /** An empty field counts as typed once it is focused, so that a later lookup neither fills nor hides it. */
   function handleFocus(): void {

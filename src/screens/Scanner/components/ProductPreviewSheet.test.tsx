@@ -1,4 +1,5 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { BARCODES, createProductReply } from "@dev/products/cannedReplies";
 import { setOnline } from "@test/fakes/netInfo";
@@ -73,6 +74,18 @@ test("an overlong typed name gets a message and stays in the field", async () =>
   expect(screen.getByLabelText("Item name")).toHaveDisplayValue("a".repeat(81));
 });
 
+test.each([
+  [false, /when you're back online/],
+  [true, /will fill in later/],
+])("a failed lookup with isOnline %s says %s", async (isOnline, expected) => {
+  setOnline(isOnline);
+  await renderScanner();
+
+  await scanBarcode(BARCODES.unavailable);
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
 test("Retry after an error shows the product", async () => {
   const { productFetcher } = await renderScanner();
   await scanBarcode(BARCODES.malformed);
@@ -133,4 +146,18 @@ test("the preview is still open after Details and Back", async () => {
   await pressButton("Back");
 
   expect(screen.getByText("Add to list")).toBeOnTheScreen();
+});
+
+test("a screen reader hears the next product, and not the scanner's hint", async () => {
+  await renderScanner();
+  fireEvent(screen.getByTestId("scanner-body"), "layout", {
+    nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 500 } },
+  });
+  await scanAndAdd(BARCODES.granola);
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
+  announce.mockClear();
+
+  await scanBarcode(BARCODES.nutella);
+
+  expect(announce.mock.calls).toEqual([["Nutella, Ferrero, Nutri-Score E"]]);
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import type { SharedValue } from "react-native-reanimated";
 
 import { Button } from "@components/buttons/Button";
 import { FieldError } from "@components/forms/FieldError";
@@ -16,16 +17,20 @@ import { useScanForm } from "../hooks/useScanForm";
 import { PreviewFootnote } from "./PreviewFootnote";
 import { PreviewHeader } from "./PreviewHeader";
 import { PreviewNameField } from "./PreviewNameField";
+import { SheetPositionObserver } from "./SheetPositionObserver";
 
 type ProductPreviewSheetProps = {
   scan: Scan;
   target: ScanTarget;
+  /** Receives the position of the sheet's top edge. */
+  sheetTop: SharedValue<number>;
   onClose: (addedItem?: Item) => void;
 };
 
 export function ProductPreviewSheet({
   scan,
   target,
+  sheetTop,
   onClose,
 }: ProductPreviewSheetProps): ReactElement {
   const isOnline = useAppSelector(selectIsOnline);
@@ -61,7 +66,12 @@ export function ProductPreviewSheet({
         </>
       }
     >
-      <PreviewHeader lookup={lookup} isRejected={form.isRejected} />
+      <SheetPositionObserver sheetTop={sheetTop} />
+      <PreviewHeader
+        lookup={lookup}
+        isRejected={form.isRejected}
+        isOnline={isOnline}
+      />
       <PreviewFootnote lookup={lookup} form={form} />
       {form.addError !== undefined && <FieldError message={form.addError} />}
       {form.isNameVisible && (

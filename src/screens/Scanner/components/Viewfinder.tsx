@@ -7,11 +7,21 @@ import {
   Pressable,
   StyleSheet,
 } from "react-native";
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  withTiming,
+} from "react-native-reanimated";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 import Svg, { Path } from "react-native-svg";
 
 import { AppText } from "@components/typography/AppText";
-import { darkColors, spacing, VIEWFINDER_COLORS } from "@constants/theme";
+import {
+  darkColors,
+  MOTION_DURATION_MS,
+  spacing,
+  VIEWFINDER_COLORS,
+} from "@constants/theme";
 import { useAnnouncement } from "@hooks/useAnnouncement";
 
 const MAX_BOX_WIDTH = 304;
@@ -32,6 +42,17 @@ function getBoxBounds(area: LayoutRectangle): LayoutRectangle {
   };
 }
 
+/** Returns the upward translation that centres `box` between `areaTop` and `sheetTop`, but never above `areaTop`. */
+function getOffsetAboveSheet(
+  box: LayoutRectangle,
+  areaTop: number,
+  sheetTop: number,
+): number {
+  "worklet";
+  const centeredTop = (areaTop + sheetTop - box.height) / 2;
+  return Math.min(0, Math.max(areaTop, centeredTop) - box.y);
+}
+
 function createBoxPath({ x, y, width, height }: LayoutRectangle): string {
   const right = x + width;
   const bottom = y + height;
@@ -45,22 +66,42 @@ function createBoxPath({ x, y, width, height }: LayoutRectangle): string {
   ].join(" ");
 }
 
+function Hint({ text, top }: { text: string; top: number }): ReactElement {
+  useAnnouncement(text);
+  return (
+    <AppText weight="medium" numberOfLines={2} style={[styles.hint, { top }]}>
+      {text}
+    </AppText>
+  );
+}
+
 type ViewfinderProps = PropsWithChildren<{
-  /** The part of the screen that the controls leave free. Undefined hides the framing box. */
+  /** The part of the screen that the controls leave free. Undefined until it is measured. */
   area: LayoutRectangle | undefined;
   hint: string;
+  /** While true, the camera picture and the box move up to stay above `sheetTop`. */
+  isSheetOpen: boolean;
+  sheetTop: SharedValue<number>;
 }>;
 
 /** Fills the screen with `children`, the camera, and dims it around a framing box. A tap closes the keyboard. */
 export function Viewfinder({
   area,
   hint,
+  isSheetOpen,
+  sheetTop,
   children,
 }: ViewfinderProps): ReactElement {
   const { width, height } = useSafeAreaFrame();
   const isFocused = useIsFocused();
   const box = area && getBoxBounds(area);
-  useAnnouncement(hint);
+  const offsetStyle = useAnimatedStyle(() => {
+    const translateY =
+      isSheetOpen && area && box
+        ? getOffsetAboveSheet(box, area.y, sheetTop.get())
+        : withTiming(0, { duration: MOTION_DURATION_MS });
+    return { transform: [{ translateY }] };
+  });
   return (
     <Pressable
       accessible={false}
@@ -68,9 +109,9 @@ export function Viewfinder({
       style={[styles.viewfinder, { width, height }]}
     >
       {isFocused && <StatusBar style="light" />}
-      {children}
-      {box && (
-        <>
+      <Animated.View style={[StyleSheet.absoluteFill, offsetStyle]}>
+        {children}
+        {box && (
           <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
             <Path
               d={`M0 0H${width}V${height}H0Z ${createBoxPath(box)}`}
@@ -78,20 +119,17 @@ export function Viewfinder({
               fillRule="evenodd"
             />
             <Path
+              testID="framing-box"
               d={createBoxPath(box)}
               fill="none"
               stroke={VIEWFINDER_COLORS.frame}
               strokeWidth={3}
             />
           </Svg>
-          <AppText
-            weight="medium"
-            numberOfLines={2}
-            style={[styles.hint, { top: box.y + box.height + spacing.lg }]}
-          >
-            {hint}
-          </AppText>
-        </>
+        )}
+      </Animated.View>
+      {box && !isSheetOpen && (
+        <Hint text={hint} top={box.y + box.height + spacing.lg} />
       )}
     </Pressable>
   );
