@@ -22,6 +22,10 @@ module.exports = {
   setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
   moduleNameMapper: {
     ...Object.fromEntries(aliasMappings),
+    // Unlike a jest.mock factory, a mapped module is loaded once per isolated device.
+    "^@react-native-async-storage/async-storage$":
+      "<rootDir>/test/fakes/asyncStorage",
+    "^@react-native-community/netinfo$": "<rootDir>/test/fakes/netInfo",
     // Worklets in the CommonJS builds capture whole modules, so tests use the sources, as Metro does.
     "^@gorhom/bottom-sheet$": "<rootDir>/node_modules/@gorhom/bottom-sheet/src",
     "^react-native-reorderable-list$":

@@ -7,15 +7,23 @@ import {
   type ReduxStore,
 } from "@state/reduxStore";
 import { storageLoadFailed } from "@state/storageStatus/storageStatusSlice";
+import type { StorageWriter } from "@storage/storageWriter";
 import { watchConnectivity } from "@sync/connectivity";
 import { startPersistence } from "@sync/persistence";
 import { startProductQueue } from "@sync/productQueue";
+import {
+  createSharing,
+  type SharingCommands,
+} from "@sync/sharing/createSharing";
 
 export type Runtime = {
   reduxStore: ReduxStore;
   services: Services;
+  sharing: SharingCommands;
   /** Loads the stored data and starts the background work, once. A call after a failed load retries it. */
   start: () => Promise<void>;
+  /** Starts the runtime, syncs every shared list and saves the result, with no dialog. Resolves to whether it all succeeded. */
+  syncAllData: () => Promise<boolean>;
   /** Ends all background work, as the end of the process does. */
   stop: () => void;
 };
@@ -23,15 +31,34 @@ export type Runtime = {
 export function createRuntime(services: Services): Runtime {
   const listeners: AppListeners = createListenerMiddleware({ extra: services });
   const reduxStore = createReduxStore(services, listeners);
-  const stopCallbacks: (() => void)[] = [listeners.clearListeners];
+  const abortController = new AbortController();
+  const stopCallbacks: (() => void)[] = [
+    listeners.clearListeners,
+    () => abortController.abort(),
+  ];
   let startPromise: Promise<void> | undefined;
+  let writer: StorageWriter | undefined;
+
+  const sharing = createSharing({
+    dispatch: reduxStore.dispatch,
+    getState: reduxStore.getState,
+    services,
+    storage: {
+      waitUntilSaved: async (key) => writer?.waitUntilSaved(key),
+      isReadOnly: (key) => writer?.isReadOnly(key) ?? true,
+    },
+    signal: abortController.signal,
+  });
 
   async function startBackgroundWork(): Promise<void> {
-    const writer = await startPersistence(reduxStore.dispatch, listeners);
+    // The session is read first, so that the first edit has its author.
+    await sharing.loadSession();
+    writer = await startPersistence(reduxStore.dispatch, listeners);
     stopCallbacks.push(
       writer.stopWriting,
       watchConnectivity(reduxStore.dispatch),
       startProductQueue(reduxStore, listeners),
+      sharing.startSync(listeners),
     );
   }
 
@@ -41,11 +68,24 @@ export function createRuntime(services: Services): Runtime {
     reduxStore.dispatch(storageLoadFailed());
   }
 
+  function startRuntime(): Promise<void> {
+    return (startPromise ??= startBackgroundWork().catch(handleStartError));
+  }
+
+  async function syncAllData(): Promise<boolean> {
+    await startRuntime();
+    if (!writer) return false;
+    const isSynced = await sharing.syncAllLists();
+    await writer.waitUntilSaved();
+    return isSynced;
+  }
+
   return {
     reduxStore,
     services,
-    start: () =>
-      (startPromise ??= startBackgroundWork().catch(handleStartError)),
+    sharing: sharing.commands,
+    start: startRuntime,
+    syncAllData,
     stop: () => stopCallbacks.forEach((stopCallback) => stopCallback()),
   };
 }

@@ -1,16 +1,9 @@
+import { resetFakeAppState } from "./fakes/appState";
 import { resetFakeAsyncStorage } from "./fakes/asyncStorage";
 import { resetFakeCamera } from "./fakes/camera";
 import { resetFakeNetInfo } from "./fakes/netInfo";
 
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories run before imports. */
-jest.mock(
-  "@react-native-async-storage/async-storage",
-  () => require("./fakes/asyncStorage").fakeAsyncStorage,
-);
-jest.mock(
-  "@react-native-community/netinfo",
-  () => require("./fakes/netInfo").fakeNetInfo,
-);
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );
@@ -26,6 +19,7 @@ jest.mock("expo-crypto", () => ({
 
 afterEach(() => {
   jest.clearAllTimers();
+  resetFakeAppState();
   resetFakeAsyncStorage();
   resetFakeCamera();
   resetFakeNetInfo();

@@ -2,7 +2,7 @@ import { type Household, loadHousehold } from "@dev/samples/loadHousehold";
 import type { Services } from "@services/types";
 
 import { createRuntime, type Runtime } from "../src/runtime";
-import { createFakeProductFetcher } from "./fakes/productFetcher";
+import { createTestServices } from "./createTestServices";
 
 const startedRuntimes: Runtime[] = [];
 
@@ -15,11 +15,7 @@ export async function startRuntime({
   services,
   ...household
 }: RuntimeOptions = {}) {
-  const runtime = createRuntime({
-    platformDialogs: { openSettings: jest.fn() },
-    productFetcher: createFakeProductFetcher(),
-    ...services,
-  });
+  const runtime = createRuntime({ ...createTestServices(), ...services });
   startedRuntimes.push(runtime);
   await runtime.start();
   runtime.reduxStore.dispatch(loadHousehold(household));

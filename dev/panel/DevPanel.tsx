@@ -13,6 +13,12 @@ import type { Runtime } from "../../src/runtime";
 import { offlineSwitch, setOfflineSwitch } from "../devNetwork";
 import { loadHousehold } from "../samples/loadHousehold";
 import { SAMPLES } from "../samples/samples";
+import { saveAccountName } from "../sharing/devSettings";
+import {
+  isTestAccountName,
+  TEST_ACCOUNTS,
+  type TestAccountName,
+} from "../sharing/testAccounts";
 
 type DevPanelProps = { runtime: Runtime; onClose: () => void };
 
@@ -20,6 +26,11 @@ export function DevPanel({ runtime, onClose }: DevPanelProps): ReactElement {
   async function eraseData(): Promise<void> {
     runtime.stop();
     await AsyncStorage.clear();
+    await reloadAppAsync();
+  }
+
+  async function switchAccount(name: TestAccountName): Promise<void> {
+    await saveAccountName(name);
     await reloadAppAsync();
   }
 
@@ -61,6 +72,18 @@ export function DevPanel({ runtime, onClose }: DevPanelProps): ReactElement {
             isDestructive
             onPress={eraseData}
           />
+        </Card>
+        <Card dividerInset={MENU_ROW_INSET}>
+          {Object.keys(TEST_ACCOUNTS)
+            .filter(isTestAccountName)
+            .map((name) => (
+              <MenuRow
+                key={name}
+                icon="account-switch-outline"
+                label={`Restart as ${TEST_ACCOUNTS[name].label}`}
+                onPress={() => switchAccount(name)}
+              />
+            ))}
         </Card>
         <Button label="Close dev panel" onPress={onClose} />
       </ScrollView>

@@ -3,6 +3,7 @@ import { randomUUID } from "expo-crypto";
 import type { EditContext } from "@domain/records/types";
 
 import type { AppThunk } from "./reduxStore";
+import { selectUserId } from "./sharing/sharingSlice";
 
 /** Returns eight random hexadecimal digits. */
 export function createNonce(): string {
@@ -10,10 +11,10 @@ export function createNonce(): string {
 }
 
 export function createEditContext(): AppThunk<EditContext> {
-  return () => ({
+  return (_, getState) => ({
     now: Date.now(),
     nonce: createNonce(),
-    authorId: "",
+    authorId: selectUserId(getState()),
     createId: randomUUID,
   });
 }

@@ -15,6 +15,7 @@ import { historySlice } from "./history/historySlice";
 import { listsSlice } from "./lists/listsSlice";
 import { productsSlice } from "./products/productsSlice";
 import { settingsSlice } from "./settings/settingsSlice";
+import { sharingSlice } from "./sharing/sharingSlice";
 import { storageStatusSlice } from "./storageStatus/storageStatusSlice";
 import { storesSlice } from "./stores/storesSlice";
 import { toastSlice } from "./toast/toastSlice";
@@ -25,6 +26,7 @@ const rootReducer = combineSlices(
   listsSlice,
   productsSlice,
   settingsSlice,
+  sharingSlice,
   storageStatusSlice,
   storesSlice,
   toastSlice,

@@ -15,6 +15,7 @@ export type StorageWriter = {
   writeValue: (key: string, value: unknown) => void;
   /** Resolves once `key`, or every key when it is omitted, has no unsaved value. */
   waitUntilSaved: (key?: string) => Promise<void>;
+  isReadOnly: (key: string) => boolean;
   stopWriting: () => void;
 };
 
@@ -53,9 +54,12 @@ export function createStorageWriter({
     activeWrites.delete(key);
   }
 
+  const isReadOnly = (key: string): boolean => readOnlyKeys.includes(key);
+
   return {
+    isReadOnly,
     writeValue(key, value) {
-      if (readOnlyKeys.includes(key)) return;
+      if (isReadOnly(key)) return;
       unsavedValues.set(key, value);
       if (!activeWrites.has(key)) activeWrites.set(key, drainKey(key));
     },

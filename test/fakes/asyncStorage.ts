@@ -17,7 +17,7 @@ export function resetFakeAsyncStorage() {
   Object.assign(deviceStorage, createDeviceStorage());
 }
 
-export const fakeAsyncStorage = {
+export default {
   async getAllKeys() {
     if (deviceStorage.isUnavailable) throw new Error("Storage is unavailable");
     return [...deviceStorage.values.keys()];

@@ -14,7 +14,7 @@ export function resetFakeNetInfo() {
   isConnected = true;
 }
 
-export const fakeNetInfo = {
+export default {
   configure: jest.fn(),
   fetch: async () => ({ isConnected }),
   addEventListener(listener: Listener) {

@@ -9,15 +9,23 @@ export type ListProgress = {
   doneFraction: number;
 };
 
+export const UNSHARED_STATE = {
+  isShared: false,
+  participants: [],
+  isLeaving: false,
+  outbox: [],
+  uploadedRecordIds: [],
+  cursor: null,
+  fetchedAt: null,
+} satisfies Partial<ShoppingList>;
+
 export function createEmptyList(header: ListHeader): ShoppingList {
   return {
     header,
     items: createCollection(),
     listStores: createCollection(),
-    isShared: false,
     role: "owner",
-    outbox: [],
-    cursor: null,
+    ...UNSHARED_STATE,
   };
 }
 

@@ -1,6 +1,7 @@
 import type { Item } from "../items/types";
 import type { Collection } from "../records/collection";
 import type { SyncedRecord, Tombstone } from "../records/types";
+import type { Participant, Role } from "../sharing/types";
 import type { ListStore } from "../stores/types";
 
 export type ListHeaderFields = {
@@ -18,6 +19,8 @@ export type OutboxEntry = {
   /** Changes on every enqueue, so that an acknowledgement cannot remove a later edit. */
   changeTag: string;
   pendingOp: "upsert" | "delete";
+  /** Set when the server has refused this record on its own. Uploads then skip it. */
+  isRefused?: boolean;
 };
 
 /** Everything about one list. It is saved as one value, so an edit and its outbox entry are atomic. */
@@ -27,10 +30,16 @@ export type ShoppingList = {
   listStores: Collection<ListStore>;
   /** `isShared` and `role` are never merged or uploaded: only the server's answers set them. */
   isShared: boolean;
-  role: "owner" | "participant";
+  role: Role;
+  participants: Participant[];
+  /** The user has left, and the list is kept, hidden, until the server knows. */
+  isLeaving: boolean;
   /** In edit order, with one entry per record. */
   outbox: OutboxEntry[];
+  /** The records uploaded since the last fetch, which may yet show that a delete beat them. */
+  uploadedRecordIds: string[];
   cursor: string | null;
+  fetchedAt: number | null;
 };
 
 export type ListChanges = {

@@ -19,6 +19,13 @@ export function findEntry<Value>(
   return collection.records[id] ?? collection.tombstones[id];
 }
 
+export function listEntries<Value>({
+  records,
+  tombstones,
+}: Collection<Value>): (Value | Tombstone)[] {
+  return [...Object.values(records), ...Object.values(tombstones)];
+}
+
 /** Returns `collection` itself when `entries` add nothing. */
 export function mergeIntoCollection<Synced extends SyncedRecord>(
   collection: Collection<Synced>,

@@ -1,4 +1,5 @@
 import {
+  MAX_DISPLAY_NAME_LENGTH,
   MAX_ITEM_NAME_LENGTH,
   MAX_LIST_NAME_LENGTH,
   MAX_NOTE_LENGTH,
@@ -39,6 +40,10 @@ export function parseStoreName(text: string): Result<string> {
     MAX_STORE_NAME_LENGTH,
     "Give the store a name.",
   );
+}
+
+export function parseDisplayName(text: string): Result<string> {
+  return parseRequiredText(text, MAX_DISPLAY_NAME_LENGTH, "Enter your name.");
 }
 
 /** A blank note is null. */

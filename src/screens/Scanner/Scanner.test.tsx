@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
-import { AppState, type AppStateStatus } from "react-native";
+import type { AppStateStatus } from "react-native";
 
 import { BARCODES, createProductReply } from "@dev/products/cannedReplies";
 import { FRAME_EXIT_TIMEOUT_MS } from "@domain/barcodes/readFilter";
+import { setAppState } from "@test/fakes/appState";
 import { cameraPermission } from "@test/fakes/camera";
 import {
   advanceTime,
@@ -31,11 +32,7 @@ const queryAddButton = () =>
   screen.queryByRole("button", { name: "Add to list" });
 
 async function changeAppState(appState: AppStateStatus) {
-  await act(async () => {
-    for (const [, listener] of jest.mocked(AppState.addEventListener).mock
-      .calls)
-      listener(appState);
-  });
+  await act(async () => setAppState(appState));
 }
 
 describe("reading", () => {

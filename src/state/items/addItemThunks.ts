@@ -14,7 +14,7 @@ import { parseItemName } from "@domain/text/parseText";
 import { createEditContext } from "../editContext";
 import { addToHistory } from "../history/historyThunks";
 import { selectList } from "../lists/listSelectors";
-import { commitListChanges } from "../lists/listThunks";
+import { commitListChanges, LIST_DELETED_MESSAGE } from "../lists/listThunks";
 import { selectIsProductRejected } from "../products/productSelectors";
 import { productRejectionChanged } from "../products/productsSlice";
 import type { AppThunk } from "../reduxStore";
@@ -47,7 +47,7 @@ export function addItem(
 ): AppThunk<Result<Item>> {
   return (dispatch, getState) => {
     const list = selectList(getState(), listId);
-    if (!list) return createFailure("This list has been deleted.");
+    if (!list) return createFailure(LIST_DELETED_MESSAGE);
     const name = parseItemName(input.name);
     if (!name.ok) return name;
 

@@ -40,7 +40,8 @@ export function saveItemEdit(
       dispatch(
         showAddAgainToast(
           `${openedItem.name} was deleted while you edited it`,
-          { ...openedItem, ...fields },
+          openedItem.listId,
+          [{ ...openedItem, ...fields }],
         ),
       );
       return;

@@ -9,11 +9,20 @@ import type { RootState } from "../reduxStore";
 
 export type ItemReference = Pick<Item, "id" | "listId">;
 
-export function selectList(
+/** Includes a list that the user is leaving, which only sync may see. */
+export function selectStoredList(
   state: RootState,
   listId: string,
 ): ShoppingList | undefined {
   return state.lists.records[listId];
+}
+
+export function selectList(
+  state: RootState,
+  listId: string,
+): ShoppingList | undefined {
+  const list = selectStoredList(state, listId);
+  return list?.isLeaving ? undefined : list;
 }
 
 export function selectItem(
@@ -34,9 +43,9 @@ export const selectItems = createSelector(
 export const selectSortedLists = createSelector(
   [(state: RootState) => state.lists.records],
   (listsById) =>
-    Object.values(listsById).sort((first, second) =>
-      compareBySortIndex(first.header, second.header),
-    ),
+    Object.values(listsById)
+      .filter((list) => !list.isLeaving)
+      .sort((first, second) => compareBySortIndex(first.header, second.header)),
 );
 
 /** Most recently opened first, then the lists that were never opened. */

@@ -15,25 +15,34 @@ import { parseListName } from "@domain/text/parseText";
 
 import { createEditContext, createNonce } from "../editContext";
 import type { AppThunk } from "../reduxStore";
-import { selectList, selectSortedLists } from "./listSelectors";
+import {
+  selectList,
+  selectSortedLists,
+  selectStoredList,
+} from "./listSelectors";
 import { listChanged, listDeleted } from "./listsSlice";
 
 type ListInput = { name: string; icon: string };
 
-/** The one path by which an existing list changes. It keeps the list's store copies current. */
+export const LIST_DELETED_MESSAGE = "This list has been deleted.";
+export const LIST_LIMIT_MESSAGE = `You can keep up to ${MAX_LIST_COUNT} lists. Delete one to make room.`;
+
+/** The one path by which a list changes. It keeps the list's store copies current. */
+export function saveList(list: ShoppingList): AppThunk {
+  return (dispatch, getState) => {
+    const nextList = copyStoresIntoList(list, getState().stores, createNonce());
+    if (nextList !== selectStoredList(getState(), list.header.id))
+      dispatch(listChanged(nextList));
+  };
+}
+
 export function transformList(
   listId: string,
   transform: (list: ShoppingList) => ShoppingList,
 ): AppThunk {
   return (dispatch, getState) => {
-    const list = selectList(getState(), listId);
-    if (!list) return;
-    const nextList = copyStoresIntoList(
-      transform(list),
-      getState().stores,
-      createNonce(),
-    );
-    if (nextList !== list) dispatch(listChanged(nextList));
+    const list = selectStoredList(getState(), listId);
+    if (list) dispatch(saveList(transform(list)));
   };
 }
 
@@ -51,11 +60,8 @@ export function createList(input: ListInput): AppThunk<Result<ListHeader>> {
     const name = parseListName(input.name);
     if (!name.ok) return name;
     const headers = selectSortedLists(getState()).map((list) => list.header);
-    if (headers.length >= MAX_LIST_COUNT) {
-      return createFailure(
-        `You can keep up to ${MAX_LIST_COUNT} lists. Delete one to make room.`,
-      );
-    }
+    if (headers.length >= MAX_LIST_COUNT)
+      return createFailure(LIST_LIMIT_MESSAGE);
 
     const fields = {
       name: name.value,
@@ -63,7 +69,7 @@ export function createList(input: ListInput): AppThunk<Result<ListHeader>> {
       sortIndex: getNextSortIndex(headers),
     };
     const header = createRecord(fields, dispatch(createEditContext()));
-    dispatch(listChanged(createEmptyList(header)));
+    dispatch(saveList(createEmptyList(header)));
     return createSuccess(header);
   };
 }
@@ -74,7 +80,7 @@ export function updateList(
 ): AppThunk<Result<ListHeader>> {
   return (dispatch, getState) => {
     const list = selectList(getState(), listId);
-    if (!list) return createFailure("This list has been deleted.");
+    if (!list) return createFailure(LIST_DELETED_MESSAGE);
     const name = parseListName(input.name ?? list.header.name);
     if (!name.ok) return name;
 

@@ -17,9 +17,13 @@ export const listsSlice = createSlice({
       delete state.records[tombstone.id];
       state.tombstones[tombstone.id] = tombstone;
     },
+    /** Drops a participant's copy. It leaves no tombstone, so the user can join again. */
+    listRemoved(state, { payload: listId }: PayloadAction<string>) {
+      delete state.records[listId];
+    },
   },
   extraReducers: (builder) =>
     builder.addCase(storageLoaded, (_, { payload }) => payload.lists),
 });
 
-export const { listChanged, listDeleted } = listsSlice.actions;
+export const { listChanged, listDeleted, listRemoved } = listsSlice.actions;

@@ -4,7 +4,7 @@ import { createCollection } from "@domain/records/collection";
 import { compareBySortIndex } from "@domain/records/sortOrder";
 import { buildStoreIndex } from "@domain/stores/storeIndex";
 
-import { selectList } from "../lists/listSelectors";
+import { selectList, selectSortedLists } from "../lists/listSelectors";
 import type { RootState } from "../reduxStore";
 
 export const selectSortedStores = createSelector(
@@ -22,10 +22,10 @@ export const selectStoreIndex = createSelector(
 );
 
 const selectItemCountsByStoreId = createSelector(
-  [(state: RootState) => state.lists.records],
-  (listsById) => {
+  [selectSortedLists],
+  (lists) => {
     const itemCounts = new Map<string | null, number>();
-    for (const list of Object.values(listsById)) {
+    for (const list of lists) {
       for (const { storeId } of Object.values(list.items.records)) {
         itemCounts.set(storeId, (itemCounts.get(storeId) ?? 0) + 1);
       }

@@ -18,6 +18,10 @@ export function runToastCommand(command: ToastCommand): AppThunk {
       case "restoreItems":
         dispatch(restoreItems(command.listId, command.items));
         break;
+      case "splitItem":
+        dispatch(runToastCommand({ ...command, type: "updateItem" }));
+        dispatch(runToastCommand({ ...command, type: "restoreItems" }));
+        break;
     }
   };
 }

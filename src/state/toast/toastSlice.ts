@@ -2,44 +2,58 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { Item, ItemFields } from "@domain/items/types";
 
-import { listDeleted } from "../lists/listsSlice";
+import { listChanged, listDeleted, listRemoved } from "../lists/listsSlice";
+
+type ItemUpdate = { itemId: string; fields: Partial<ItemFields> };
 
 /** What a toast's button does, as serialisable data. */
-export type ToastCommand =
-  | {
-      type: "updateItem";
-      listId: string;
-      itemId: string;
-      fields: Partial<ItemFields>;
-    }
-  | { type: "restoreItems"; listId: string; items: Item[] };
+export type ToastCommand = { listId: string } & (
+  | ({ type: "updateItem" } & ItemUpdate)
+  | { type: "restoreItems"; items: Item[] }
+  | ({ type: "splitItem"; items: Item[] } & ItemUpdate)
+);
 
 export type ToastContent = {
   message: string;
   action?: { label: string; command: ToastCommand };
 };
 
-type ToastState = { current: ToastContent | null };
+type ToastState = { current: ToastContent | null; next: ToastContent | null };
 
-const initialState: ToastState = { current: null };
+const initialState: ToastState = { current: null, next: null };
+
+function dismissToastOfList(state: ToastState, listId: string): void {
+  if (state.current?.action?.command.listId === listId) state.current = null;
+}
 
 export const toastSlice = createSlice({
   name: "toast",
   initialState,
   reducers: {
-    toastShown: (_, { payload }: PayloadAction<ToastContent>) => ({
-      current: payload,
-    }),
-    toastDismissed: () => initialState,
+    toastShown(state, { payload }: PayloadAction<ToastContent>) {
+      state.current = payload;
+    },
+    /** Waits behind a toast that has a button, so that a remote event never takes away an Undo. */
+    toastQueued(state, { payload }: PayloadAction<ToastContent>) {
+      if (state.current?.action) state.next = payload;
+      else state.current = payload;
+    },
+    toastDismissed: ({ next }) => ({ current: next, next: null }),
   },
   extraReducers: (builder) =>
-    builder.addCase(listDeleted, (state, { payload: tombstone }) => {
-      if (state.current?.action?.command.listId === tombstone.id)
-        state.current = null;
-    }),
+    builder
+      .addCase(listDeleted, (state, { payload: tombstone }) =>
+        dismissToastOfList(state, tombstone.id),
+      )
+      .addCase(listRemoved, (state, { payload: listId }) =>
+        dismissToastOfList(state, listId),
+      )
+      .addCase(listChanged, (state, { payload: list }) => {
+        if (list.isLeaving) dismissToastOfList(state, list.header.id);
+      }),
 });
 
-export const { toastShown, toastDismissed } = toastSlice.actions;
+export const { toastShown, toastQueued, toastDismissed } = toastSlice.actions;
 
 export function showUndoToast(
   message: string,
@@ -48,15 +62,12 @@ export function showUndoToast(
   return toastShown({ message, action: { label: "Undo", command } });
 }
 
-/** Offers to recreate `item`, whose deletion has beaten an edit by the user. */
+/** Offers to recreate `items`, whose deletion has beaten an edit by the user. */
 export function showAddAgainToast(
   message: string,
-  item: Item,
+  listId: string,
+  items: Item[],
 ): PayloadAction<ToastContent> {
-  const command: ToastCommand = {
-    type: "restoreItems",
-    listId: item.listId,
-    items: [item],
-  };
+  const command: ToastCommand = { type: "restoreItems", listId, items };
   return toastShown({ message, action: { label: "Add again", command } });
 }

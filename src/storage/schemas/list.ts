@@ -35,6 +35,16 @@ const outboxEntrySchema = z.object({
   recordType: z.enum(["header", "item", "listStore"]),
   changeTag: z.string(),
   pendingOp: z.enum(["upsert", "delete"]),
+  isRefused: z.boolean().optional(),
+});
+
+const roleSchema = z.enum(["owner", "participant"]);
+
+const participantSchema = z.object({
+  userId: z.string(),
+  displayName: z.string(),
+  role: roleSchema,
+  joinedAt: z.number(),
 });
 
 const listSchema: z.ZodType<ShoppingList> = z.object({
@@ -44,9 +54,13 @@ const listSchema: z.ZodType<ShoppingList> = z.object({
     storeSchema.extend({ listId: z.string() }),
   ),
   isShared: z.boolean(),
-  role: z.enum(["owner", "participant"]),
+  role: roleSchema,
+  participants: z.array(participantSchema),
+  isLeaving: z.boolean(),
   outbox: z.array(outboxEntrySchema),
+  uploadedRecordIds: z.array(z.string()),
   cursor: z.string().nullable(),
+  fetchedAt: z.number().nullable(),
 });
 
 /** A deleted list leaves its tombstone under its key. */

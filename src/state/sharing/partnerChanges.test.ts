@@ -1,0 +1,127 @@
+import { BARCODES } from "@dev/products/cannedReplies";
+import { findHistoryEntry } from "@domain/history/history";
+import { runTimers } from "@test/sharing/runTimers";
+import type { Device } from "@test/sharing/startDevice";
+import { startSharedList, unwrapResult } from "@test/sharing/startSharedList";
+import { getItem, getItems } from "@test/startRuntime";
+
+import { addItem } from "../items/addItemThunks";
+import { deleteItem } from "../items/deleteItemThunks";
+import { toggleItem, updateItem } from "../items/editItemThunks";
+import { selectProduct } from "../products/productSelectors";
+import { selectSortedStores, selectStoreIndex } from "../stores/storeSelectors";
+import { createStore, deleteStore, updateStore } from "../stores/storeThunks";
+import { mergeDuplicatePair } from "./sharingThunks";
+
+const MARKET_MILK = [{ name: "Milk", quantity: 2, storeName: "Market" }];
+
+const readStoreNames = ({ state }: Device, listId: string) =>
+  selectStoreIndex(state, listId).stores.map((store) => store.name);
+const getMarketId = ({ runtime }: Device) => getItem(runtime, "Milk").storeId!;
+
+describe("stores", () => {
+  test("a partner gets only the stores that the list uses, and does not own them", async () => {
+    const { sam, listId } = await startSharedList(MARKET_MILK);
+
+    expect(readStoreNames(sam, listId)).toEqual(["Market"]);
+    expect(selectSortedStores(sam.state)).toEqual([]);
+  });
+
+  test("a renamed store is renamed for the partner", async () => {
+    const { alex, sam, listId } = await startSharedList(MARKET_MILK);
+
+    alex.dispatch(updateStore(getMarketId(alex), { name: "Deli" }));
+    await runTimers();
+
+    expect(readStoreNames(sam, listId)).toEqual(["Deli"]);
+  });
+
+  test("a deleted store is deleted for the partner", async () => {
+    const { alex, sam, listId } = await startSharedList(MARKET_MILK);
+
+    alex.dispatch(deleteStore(getMarketId(alex)));
+    await runTimers();
+
+    expect(readStoreNames(sam, listId)).toEqual([]);
+  });
+
+  test("two people's stores of one name read as one", async () => {
+    const { alex, sam, listId } = await startSharedList(MARKET_MILK);
+    const store = unwrapResult(sam.dispatch(createStore({ name: "market" })));
+
+    sam.dispatch(addItem(listId, { name: "Jam", storeId: store.id }));
+    await runTimers();
+
+    expect(
+      selectStoreIndex(alex.state, listId).storesById.get(store.id)?.id,
+    ).toBe(getMarketId(alex));
+  });
+
+  test("store copies stay when sharing stops", async () => {
+    const { alex, sam, listId } = await startSharedList(MARKET_MILK);
+
+    await alex.runtime.sharing.stopSharing(listId);
+    await runTimers();
+
+    expect(readStoreNames(sam, listId)).toEqual(["Market"]);
+  });
+});
+
+describe("history", () => {
+  test("a partner's item is remembered with its store and quantity", async () => {
+    const { sam } = await startSharedList(MARKET_MILK);
+
+    expect(findHistoryEntry(sam.state.history, "Milk")).toMatchObject({
+      lastStoreName: "Market",
+      lastQuantity: 2,
+    });
+  });
+
+  test("neither an echo of one's own item nor a partner's check-off counts as a use", async () => {
+    const { alex, sam, listId } = await startSharedList();
+
+    alex.dispatch(addItem(listId, { name: "Tea" }));
+    await runTimers();
+    sam.dispatch(toggleItem(getItem(sam.runtime, "Tea")));
+    await runTimers();
+
+    expect(findHistoryEntry(alex.state.history, "Tea")?.useCount).toBe(1);
+  });
+});
+
+test("a partner's scanned item gets its product details", async () => {
+  const { alex, sam, listId } = await startSharedList();
+  const barcode = BARCODES.granola;
+
+  sam.dispatch(
+    addItem(listId, { name: "Granola", barcode, productId: barcode }),
+  );
+  await runTimers(10);
+
+  expect(selectProduct(alex.state, barcode)?.details?.name).toBe("Oat granola");
+});
+
+test("two people who merge the same duplicates at once keep one row with the sum", async () => {
+  const { alex, sam, listId } = await startSharedList([]);
+  const devices = [alex, sam];
+  for (const device of devices)
+    device.dispatch(addItem(listId, { name: "Jam" }));
+  await runTimers();
+
+  for (const device of devices)
+    device.dispatch(mergeDuplicatePair(getItem(device.runtime, "Jam")));
+  await runTimers();
+
+  expect(getItems(alex.runtime)).toMatchObject([{ name: "Jam", quantity: 2 }]);
+});
+
+test("a delete that follows a delivered edit shows no toast", async () => {
+  const { alex, sam } = await startSharedList();
+  alex.dispatch(updateItem(getItem(alex.runtime, "Milk"), { note: "Whole" }));
+  await runTimers();
+
+  sam.dispatch(deleteItem(getItem(sam.runtime, "Milk")));
+  await runTimers();
+
+  expect(alex.state.toast.current).toBeNull();
+});

@@ -1,0 +1,104 @@
+import { recordItemUse } from "@domain/history/history";
+import type { ShoppingList } from "@domain/lists/types";
+import { getNextSortIndex } from "@domain/records/sortOrder";
+import {
+  clearSharingState,
+  createListReplica,
+} from "@domain/sharing/membership";
+import { mergeChangesPage } from "@domain/sharing/mergeChangesPage";
+import {
+  describeItemChange,
+  findOverriddenItems,
+  findPartnerItems,
+  getPartnerItemUse,
+} from "@domain/sharing/remoteChanges";
+import type { ChangesPage, Role, SharedHeader } from "@domain/sharing/types";
+
+import { createEditContext } from "../editContext";
+import { historyChanged } from "../history/historySlice";
+import { selectSortedLists, selectStoredList } from "../lists/listSelectors";
+import { listRemoved } from "../lists/listsSlice";
+import { saveList, transformList } from "../lists/listThunks";
+import type { AppThunk } from "../reduxStore";
+import { selectStoreIndex } from "../stores/storeSelectors";
+import { showAddAgainToast } from "../toast/toastSlice";
+
+/** Returns this device's copy of the list, or a new empty one. Returns undefined for a deleted list. */
+function resolveList(header: SharedHeader): AppThunk<ShoppingList | undefined> {
+  return (dispatch, getState) => {
+    if (header.id in getState().lists.tombstones) return undefined;
+    const headers = selectSortedLists(getState()).map((list) => list.header);
+    return (
+      selectStoredList(getState(), header.id) ??
+      createListReplica(
+        header,
+        getNextSortIndex(headers),
+        dispatch(createEditContext()),
+      )
+    );
+  };
+}
+
+function addPartnerItemsToHistory(
+  previous: ShoppingList,
+  current: ShoppingList,
+): AppThunk {
+  return (dispatch, getState) => {
+    const context = dispatch(createEditContext());
+    const storeIndex = selectStoreIndex(getState(), current.header.id);
+    const history = findPartnerItems(previous, current, context.authorId)
+      .map((item) => getPartnerItemUse(item, storeIndex))
+      .reduce(
+        (result, use) => recordItemUse(result, use, context),
+        getState().history,
+      );
+    if (history !== getState().history) dispatch(historyChanged(history));
+  };
+}
+
+function reportOverriddenItems(
+  previous: ShoppingList,
+  current: ShoppingList,
+): AppThunk {
+  return (dispatch) => {
+    const items = findOverriddenItems(previous, current);
+    if (items.length === 0 || current.isLeaving) return;
+    const message = describeItemChange(current, "removed", items);
+    dispatch(showAddAgainToast(message, current.header.id, items));
+  };
+}
+
+export function applyChangesPage(page: ChangesPage): AppThunk {
+  return (dispatch) => {
+    const previous = dispatch(resolveList(page.header));
+    if (!previous) return;
+
+    const current = mergeChangesPage(
+      previous,
+      page,
+      dispatch(createEditContext()),
+    );
+    dispatch(saveList(current));
+    if (current.items === previous.items) return;
+    dispatch(addPartnerItemsToHistory(previous, current));
+    dispatch(reportOverriddenItems(previous, current));
+  };
+}
+
+/** Applies the server's answer to sharing or joining the list of `header`. */
+export function applyMembership(header: SharedHeader, role: Role): AppThunk {
+  return (dispatch) => {
+    const list = dispatch(resolveList(header));
+    if (list)
+      dispatch(saveList({ ...list, isShared: true, role, isLeaving: false }));
+  };
+}
+
+/** Applies the server's answer that the user has no access to `listId`. */
+export function applySharingEnd(listId: string): AppThunk {
+  return (dispatch, getState) => {
+    if (selectStoredList(getState(), listId)?.isLeaving)
+      dispatch(listRemoved(listId));
+    else dispatch(transformList(listId, clearSharingState));
+  };
+}

@@ -1,0 +1,5 @@
+// Everything that holds one phone's state. Each load of this module is another phone.
+export { createRuntime } from "../../src/runtime";
+export { createTestServices } from "../createTestServices";
+export { deviceStorage, resetFakeAsyncStorage } from "../fakes/asyncStorage";
+export { resetFakeNetInfo, setOnline } from "../fakes/netInfo";
