@@ -10,6 +10,7 @@ import { Provider as ReduxProvider } from "react-redux";
 
 import { ErrorScreen } from "@components/feedback/ErrorScreen";
 import { ServicesProvider } from "@contexts/ServicesProvider";
+import { SharingProvider } from "@contexts/SharingProvider";
 import { ThemeProvider } from "@contexts/ThemeProvider";
 
 import { RootNavigator } from "./RootNavigator";
@@ -40,7 +41,9 @@ export function App({ runtime }: { runtime: Runtime }): ReactElement {
                 <StatusBar style={isDark ? "light" : "dark"} />
                 <StartupGate runtime={runtime}>
                   <ErrorBoundary FallbackComponent={CrashScreen}>
-                    <RootNavigator />
+                    <SharingProvider commands={runtime.sharing}>
+                      <RootNavigator />
+                    </SharingProvider>
                   </ErrorBoundary>
                 </StartupGate>
               </ThemeProvider>

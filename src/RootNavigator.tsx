@@ -7,7 +7,9 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
 import type { RootStackParamList } from "@constants/navigation";
+import { useServices } from "@contexts/ServicesProvider";
 import { useColors, useThemeScheme } from "@contexts/ThemeProvider";
+import { Invitation } from "@screens/Invitation/Invitation";
 import { ListDetail } from "@screens/ListDetail/ListDetail";
 import { ListsHome } from "@screens/ListsHome/ListsHome";
 import { ProductDetail } from "@screens/ProductDetail/ProductDetail";
@@ -16,15 +18,22 @@ import { Stores } from "@screens/Stores/Stores";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-const linking: LinkingOptions<RootStackParamList> = {
-  prefixes: ["punnet://"],
-  config: {
-    initialRouteName: "ListsHome",
-    screens: { ListsHome: "", ListDetail: "lists/:listId", Stores: "stores" },
+const linkingConfig: LinkingOptions<RootStackParamList>["config"] = {
+  initialRouteName: "ListsHome",
+  screens: {
+    ListsHome: "",
+    ListDetail: "lists/:listId",
+    Stores: "stores",
+    Invitation: "i/:code",
   },
 };
 
 export function RootNavigator(): ReactElement {
+  const { backendClient } = useServices();
+  const linking = {
+    prefixes: ["punnet://", backendClient.baseUrl],
+    config: linkingConfig,
+  };
   const { background, primary, text } = useColors();
   const theme = {
     ...DefaultTheme,
@@ -43,6 +52,14 @@ export function RootNavigator(): ReactElement {
         />
         <Stack.Screen name="ProductDetail" component={ProductDetail} />
         <Stack.Screen name="Stores" component={Stores} />
+        <Stack.Screen
+          name="Invitation"
+          component={Invitation}
+          options={{
+            presentation: "containedTransparentModal",
+            animation: "fade",
+          }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -6,6 +6,7 @@ export type RootStackParamList = {
   Scanner: { listId: string; storeId?: string };
   ProductDetail: { barcode: string };
   Stores: undefined;
+  Invitation: { code: string };
 };
 
 export type RootScreenProps<RouteName extends keyof RootStackParamList> =

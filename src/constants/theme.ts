@@ -18,6 +18,9 @@ export const lightColors = {
   warningText: "#8A5A00",
   danger: "#BE352D",
   onDanger: "#FFFFFF",
+  // Apple requires a black or a white button for its sign-in.
+  monochrome: "#000000",
+  onMonochrome: "#FFFFFF",
   onStoreColor: "#FFFFFF",
   toast: "#1D2721",
   toastText: "#F2F1EA",
@@ -47,6 +50,8 @@ export const darkColors: ThemeColors = {
   warningText: "#F3C260",
   danger: "#FF8177",
   onDanger: "#06140D",
+  monochrome: "#FFFFFF",
+  onMonochrome: "#000000",
   onStoreColor: "#FFFFFF",
   toast: "#35443A",
   toastText: "#F2F1EA",
@@ -80,6 +85,16 @@ export function getStoreColor(colorIndex: number | undefined): string {
 
 export function getStoreTint(colorIndex: number | undefined): string {
   return getStoreColor(colorIndex) + TINT_ALPHA_HEX;
+}
+
+/** Indexes into STORE_COLORS: green, purple, orange, blue, pink, teal. */
+const AVATAR_COLOR_INDEXES = [0, 4, 1, 2, 7, 5];
+const AVATAR_ALPHA_HEX = "3D";
+
+export function getAvatarTint(tintIndex: number): string {
+  const colorIndex =
+    AVATAR_COLOR_INDEXES[tintIndex % AVATAR_COLOR_INDEXES.length];
+  return getStoreColor(colorIndex) + AVATAR_ALPHA_HEX;
 }
 
 export const NUTRI_SCORE_COLORS = {

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { type ColorName, radii, sizes, spacing } from "@constants/theme";
 import { useColors } from "@contexts/ThemeProvider";
@@ -12,6 +12,7 @@ const VARIANTS = {
   primary: { background: "primary", foreground: "onPrimary" },
   tinted: { background: "primaryTint", foreground: "primary" },
   danger: { background: "danger", foreground: "onDanger" },
+  monochrome: { background: "monochrome", foreground: "onMonochrome" },
   text: { background: null, foreground: "primary" },
   dangerText: { background: null, foreground: "danger" },
 } satisfies Record<
@@ -26,6 +27,8 @@ type ButtonProps = {
   icon?: IconName;
   /** Takes the free width of its ButtonRow. */
   isWide?: boolean;
+  /** Shows a spinner in place of `icon`. */
+  isBusy?: boolean;
   disabled?: boolean;
 };
 
@@ -35,6 +38,7 @@ export function Button({
   variant = "primary",
   icon,
   isWide,
+  isBusy,
   disabled,
 }: ButtonProps): ReactElement {
   const colors = useColors();
@@ -42,6 +46,7 @@ export function Button({
   return (
     <Touchable
       aria-label={label}
+      aria-busy={isBusy}
       disabled={disabled}
       onPress={onPress}
       style={[
@@ -52,7 +57,11 @@ export function Button({
         isWide && styles.wide,
       ]}
     >
-      {icon && <Icon name={icon} size={22} color={foreground} />}
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors[foreground]} />
+      ) : (
+        icon && <Icon name={icon} size={22} color={foreground} />
+      )}
       <AppText weight="bold" color={foreground} style={styles.label}>
         {label}
       </AppText>

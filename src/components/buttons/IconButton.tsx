@@ -20,6 +20,7 @@ type IconButtonProps = {
   onPress: () => void;
   background?: keyof typeof ICON_COLORS;
   isLarge?: boolean;
+  disabled?: boolean;
 };
 
 export function IconButton({
@@ -28,12 +29,14 @@ export function IconButton({
   onPress,
   background = "card",
   isLarge,
+  disabled,
 }: IconButtonProps): ReactElement {
   const colors = useColors();
   const size = isLarge ? sizes.button : sizes.touchTarget;
   return (
     <Touchable
       aria-label={label}
+      disabled={disabled}
       onPress={onPress}
       style={[
         styles.button,

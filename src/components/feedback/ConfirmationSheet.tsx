@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "@constants/theme";
 
 import { Button } from "../buttons/Button";
+import { FieldError } from "../forms/FieldError";
 import { Sheet } from "../layout/Sheet";
 import { AppText } from "../typography/AppText";
 
@@ -11,6 +12,8 @@ type ConfirmationSheetProps = {
   title: string;
   message: string;
   confirmLabel: string;
+  error?: string;
+  isBusy?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 };
@@ -19,6 +22,8 @@ export function ConfirmationSheet({
   title,
   message,
   confirmLabel,
+  error,
+  isBusy,
   onConfirm,
   onCancel,
 }: ConfirmationSheetProps): ReactElement {
@@ -32,6 +37,7 @@ export function ConfirmationSheet({
             label={confirmLabel}
             variant="danger"
             isWide
+            isBusy={isBusy}
             onPress={onConfirm}
           />
         </>
@@ -43,6 +49,7 @@ export function ConfirmationSheet({
         </AppText>
         <AppText color="mutedText">{message}</AppText>
       </View>
+      {error !== undefined && <FieldError message={error} />}
     </Sheet>
   );
 }

@@ -7,7 +7,7 @@ import {
   BasketIllustration,
   type BasketIllustrationProps,
 } from "../media/BasketIllustration";
-import { AppText } from "../typography/AppText";
+import { CenteredMessage } from "./CenteredMessage";
 
 export type IllustratedMessageProps = PropsWithChildren<
   Omit<BasketIllustrationProps, "size"> & {
@@ -31,14 +31,7 @@ export function IllustratedMessage({
       {illustrationSize > 0 && (
         <BasketIllustration size={illustrationSize} {...illustrationProps} />
       )}
-      <View style={styles.text}>
-        <AppText role="heading" variant="heading" style={styles.centered}>
-          {title}
-        </AppText>
-        <AppText color="mutedText" style={styles.centered}>
-          {message}
-        </AppText>
-      </View>
+      <CenteredMessage title={title} message={message} style={styles.text} />
       {children !== undefined && <View style={styles.buttons}>{children}</View>}
     </View>
   );
@@ -52,6 +45,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
   },
   text: { gap: spacing.sm, width: "100%", maxWidth: 330 },
-  centered: { textAlign: "center" },
   buttons: { minWidth: 178 },
 });

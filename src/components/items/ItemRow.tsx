@@ -18,6 +18,7 @@ import { CheckMark } from "../forms/CheckMark";
 import { getCardRowCorners } from "../layout/Card";
 import { Divider } from "../layout/Divider";
 import { type SwipeAction, SwipeRow } from "../layout/SwipeRow";
+import { ItemSyncNotice } from "../sharing/ItemSyncNotice";
 import { ItemSummary } from "./ItemSummary";
 
 const CHECKBOX_WIDTH = 52;
@@ -94,6 +95,7 @@ export function ItemRow({
           />
         </DragTouchable>
       </View>
+      <ItemSyncNotice item={item} leftInset={CHECKBOX_WIDTH} />
     </SwipeRow>
   );
 }

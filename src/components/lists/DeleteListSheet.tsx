@@ -20,6 +20,9 @@ export function DeleteListSheet({
     totalCount === 0
       ? "It has no items."
       : `Its ${formatCount(totalCount, "item")} will be deleted too.`;
+  const sharingNote = list.isShared
+    ? " Everyone you share it with loses access."
+    : "";
 
   function handleConfirm(): void {
     dispatch(deleteList(list.header.id));
@@ -29,7 +32,7 @@ export function DeleteListSheet({
   return (
     <ConfirmationSheet
       title={`Delete ${list.header.name}?`}
-      message={`${consequence} This can't be undone.`}
+      message={`${consequence}${sharingNote} This can't be undone.`}
       confirmLabel="Delete list"
       onConfirm={handleConfirm}
       onCancel={onClose}

@@ -2,11 +2,13 @@ import { type ReactElement, useEffect } from "react";
 
 import { ScreenFrame } from "@components/layout/ScreenFrame";
 import type { RootScreenProps } from "@constants/navigation";
+import { isAccessRevoked } from "@domain/sharing/membership";
 import { useAppDispatch, useAppSelector } from "@state/hooks";
 import { selectList } from "@state/lists/listSelectors";
 import { listOpened } from "@state/settings/settingsSlice";
 
 import { OpenList } from "./components/OpenList";
+import { RevokedList } from "./components/RevokedList";
 
 export function ListDetail({
   navigation,
@@ -22,5 +24,7 @@ export function ListDetail({
     else navigation.popTo("ListsHome");
   }, [dispatch, listExists, listId, navigation]);
 
-  return list ? <OpenList key={listId} list={list} /> : <ScreenFrame />;
+  if (!list) return <ScreenFrame />;
+  if (isAccessRevoked(list)) return <RevokedList list={list} />;
+  return <OpenList key={listId} list={list} />;
 }

@@ -1,6 +1,6 @@
 import { weakMapMemoize } from "@reduxjs/toolkit";
 
-import { groupItemsByStore } from "@domain/items/groupItems";
+import { groupItemsByStore, type ItemGroup } from "@domain/items/groupItems";
 import type { Item } from "@domain/items/types";
 import type { StoreIndex } from "@domain/stores/storeIndex";
 import type { Store } from "@domain/stores/types";
@@ -22,12 +22,14 @@ export type Row = { key: string } & (
 const createItemRow = weakMapMemoize(
   (
     item: Item,
+    groupKey: string,
     colorIndex: number | undefined,
     isFirst: boolean,
     isLast: boolean,
   ): Row => ({
     type: "item",
-    key: item.id,
+    // A row that changes group remounts. As the scroll anchor, it would otherwise drag the viewport along.
+    key: `${groupKey}:${item.id}`,
     item,
     colorIndex,
     isFirst,
@@ -35,10 +37,29 @@ const createItemRow = weakMapMemoize(
   }),
 );
 
-function buildItemRows(items: Item[], colorIndex?: number): Row[] {
+function buildItemRows(
+  items: Item[],
+  groupKey: string,
+  colorIndex?: number,
+): Row[] {
   return items.map((item, index) =>
-    createItemRow(item, colorIndex, index === 0, index === items.length - 1),
+    createItemRow(
+      item,
+      groupKey,
+      colorIndex,
+      index === 0,
+      index === items.length - 1,
+    ),
   );
+}
+
+function buildGroupRows({ store, items }: ItemGroup): Row[] {
+  const key = store?.id ?? "noStore";
+  const openCount = items.filter((item) => !item.checked).length;
+  return [
+    { type: "storeHeader", key, store, openCount },
+    ...buildItemRows(items, key, store?.colorIndex),
+  ];
 }
 
 function buildDoneRows(doneItems: Item[], isExpanded: boolean): Row[] {
@@ -49,7 +70,9 @@ function buildDoneRows(doneItems: Item[], isExpanded: boolean): Row[] {
     itemCount: doneItems.length,
     isExpanded,
   };
-  return isExpanded ? [header, ...buildItemRows(doneItems)] : [header];
+  return isExpanded
+    ? [header, ...buildItemRows(doneItems, header.key)]
+    : [header];
 }
 
 type RowOptions = {
@@ -73,15 +96,7 @@ export function buildRows(
     );
 
   const groupRows = groupItemsByStore(groupedItems, storeIndex).flatMap(
-    (group): Row[] => [
-      {
-        type: "storeHeader",
-        key: group.store?.id ?? "noStore",
-        store: group.store,
-        openCount: group.items.filter((item) => !item.checked).length,
-      },
-      ...buildItemRows(group.items, group.store?.colorIndex),
-    ],
+    buildGroupRows,
   );
   const allDoneRow: Row = {
     type: "allDone",

@@ -8,9 +8,11 @@ import { EmptyState } from "@components/feedback/EmptyState";
 import { ScreenFrame } from "@components/layout/ScreenFrame";
 import { TopBar } from "@components/layout/TopBar";
 import { DeleteListSheet } from "@components/lists/DeleteListSheet";
+import { LeaveListSheet } from "@components/lists/LeaveListSheet";
 import { ListEditorSheet } from "@components/lists/ListEditorSheet";
 import { StorageBanner } from "@components/notices/StorageBanner";
 import { ToastHost } from "@components/notices/ToastHost";
+import { SessionBanner } from "@components/sharing/SessionBanner";
 import { AppText } from "@components/typography/AppText";
 import type { RootScreenProps } from "@constants/navigation";
 import { spacing } from "@constants/theme";
@@ -18,11 +20,13 @@ import type { ShoppingList } from "@domain/lists/types";
 import { useAppSelector } from "@state/hooks";
 import { selectSortedLists } from "@state/lists/listSelectors";
 
+import { JoinSheet } from "./components/JoinSheet";
 import { ListRow } from "./components/ListRow";
 import { RecentListChips } from "./components/RecentListChips";
 
 type OpenSheet =
-  { type: "create" } | { type: "edit" | "delete"; list: ShoppingList };
+  | { type: "create" | "join" }
+  | { type: "edit" | "delete" | "leave"; list: ShoppingList };
 
 export function ListsHome({
   navigation,
@@ -39,22 +43,28 @@ export function ListsHome({
     switch (sheet.type) {
       case "create":
         return <ListEditorSheet onClose={closeSheet} />;
+      case "join":
+        return <JoinSheet onClose={closeSheet} />;
       case "edit":
         return (
           <ListEditorSheet header={sheet.list.header} onClose={closeSheet} />
         );
       case "delete":
         return <DeleteListSheet list={sheet.list} onClose={closeSheet} />;
+      case "leave":
+        return <LeaveListSheet list={sheet.list} onClose={closeSheet} />;
     }
   }
 
   const openListCreator = (): void => setOpenSheet({ type: "create" });
+  const openJoinSheet = (): void => setOpenSheet({ type: "join" });
   const renderList = ({ item: list }: { item: ShoppingList }): ReactElement => (
     <ListRow
       list={list}
       onOpen={() => openList(list.header.id)}
       onEdit={() => setOpenSheet({ type: "edit", list })}
       onDelete={() => setOpenSheet({ type: "delete", list })}
+      onLeave={() => setOpenSheet({ type: "leave", list })}
     />
   );
 
@@ -74,6 +84,7 @@ export function ListsHome({
         </AppText>
       </TopBar>
       <StorageBanner />
+      {lists.some((list) => list.isShared) && <SessionBanner />}
       {lists.length > 1 && <RecentListChips onOpen={openList} />}
       <View style={styles.body}>
         {lists.length === 0 ? (
@@ -83,6 +94,11 @@ export function ListsHome({
             message="Start one for the weekly shop, a party or a single store."
           >
             <Button label="Create list" icon="plus" onPress={openListCreator} />
+            <Button
+              label="Join a shared list"
+              variant="text"
+              onPress={openJoinSheet}
+            />
           </EmptyState>
         ) : (
           <FlatList
@@ -97,6 +113,7 @@ export function ListsHome({
       {lists.length > 0 && (
         <View style={styles.footer}>
           <ButtonRow>
+            <Button label="Join" variant="tinted" onPress={openJoinSheet} />
             <Button
               label="New list"
               icon="plus"

@@ -20,15 +20,18 @@ import { RowView } from "./RowView";
 
 const ROW_TRANSITION = LinearTransition.duration(MOTION_DURATION_MS);
 const DRAGGED_CELL_STYLE = { opacity: 1 };
+const SCROLL_ANCHOR = { minIndexForVisible: 0 };
 
 type ItemListProps = {
   listId: string;
+  isShared: boolean;
   itemToReveal: Item | undefined;
   onEditItem: (item: Item) => void;
 };
 
 export function ItemList({
   listId,
+  isShared,
   itemToReveal,
   onEditItem,
 }: ItemListProps): ReactElement {
@@ -75,6 +78,8 @@ export function ItemList({
       strictMode
       initialNumToRender={14}
       windowSize={5}
+      // A row that a partner adds or removes above the viewport must not move the visible ones.
+      maintainVisibleContentPosition={isShared ? SCROLL_ANCHOR : undefined}
       onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -13,6 +13,7 @@ type ListMenuSheetProps = {
   list: ShoppingList;
   onRename: () => void;
   onDelete: () => void;
+  onLeave: () => void;
   onClose: () => void;
 };
 
@@ -20,6 +21,7 @@ export function ListMenuSheet({
   list,
   onRename,
   onDelete,
+  onLeave,
   onClose,
 }: ListMenuSheetProps): ReactElement {
   const dispatch = useAppDispatch();
@@ -45,12 +47,21 @@ export function ListMenuSheet({
           onPress={handleClearDone}
         />
         <MenuRow icon="pencil-outline" label="Rename" onPress={onRename} />
-        <MenuRow
-          icon="trash-can-outline"
-          label="Delete"
-          isDestructive
-          onPress={onDelete}
-        />
+        {list.role === "participant" ? (
+          <MenuRow
+            icon="logout"
+            label="Leave"
+            isDestructive
+            onPress={onLeave}
+          />
+        ) : (
+          <MenuRow
+            icon="trash-can-outline"
+            label="Delete"
+            isDestructive
+            onPress={onDelete}
+          />
+        )}
       </Card>
     </Sheet>
   );

@@ -5,48 +5,60 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "@components/buttons/IconButton";
 import { ProgressBar } from "@components/feedback/ProgressBar";
 import { TopBar } from "@components/layout/TopBar";
+import { ShareButton } from "@components/sharing/ShareButton";
+import { SyncLine } from "@components/sharing/SyncLine";
 import { AppText } from "@components/typography/AppText";
 import { spacing } from "@constants/theme";
 import type { ListProgress } from "@domain/lists/list";
+import type { ShoppingList } from "@domain/lists/types";
+import { useIsNarrowScreen } from "@hooks/useIsNarrowScreen";
 
 type ListTopBarProps = {
-  name: string;
+  list: ShoppingList;
   progress: ListProgress;
+  onShare: () => void;
   onOpenMenu: () => void;
 };
 
 export function ListTopBar({
-  name,
+  list,
   progress,
+  onShare,
   onOpenMenu,
 }: ListTopBarProps): ReactElement {
   const navigation = useNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   const { openCount, doneCount, totalCount, doneFraction } = progress;
   return (
     <>
       <TopBar
         onBack={() => navigation.goBack()}
         actions={
-          <IconButton
-            icon="dots-horizontal"
-            label="List menu"
-            onPress={onOpenMenu}
-          />
+          <>
+            <ShareButton participants={list.participants} onPress={onShare} />
+            <IconButton
+              icon="dots-horizontal"
+              label="List menu"
+              onPress={onOpenMenu}
+            />
+          </>
         }
       >
         <AppText
           role="heading"
           variant="heading"
           numberOfLines={1}
-          style={styles.name}
+          style={[styles.name, isNarrowScreen && styles.narrowName]}
         >
-          {name}
+          {list.header.name}
         </AppText>
-        {totalCount > 0 && (
-          <AppText variant="caption" color="mutedText">
-            {openCount === 0 ? "All done" : `${openCount} left`}
-          </AppText>
-        )}
+        <SyncLine list={list}>
+          {totalCount > 0 && (
+            <AppText variant="caption" color="mutedText">
+              {openCount === 0 ? "All done" : `${openCount} left`}
+            </AppText>
+          )}
+        </SyncLine>
       </TopBar>
       {totalCount > 0 && (
         <View style={styles.progress}>
@@ -63,6 +75,7 @@ export function ListTopBar({
 const styles = StyleSheet.create({
   // With the caption's 18 points, the title block is as tall as the buttons beside it.
   name: { lineHeight: 26 },
+  narrowName: { fontSize: 19 },
   progress: {
     paddingHorizontal: spacing.lg + spacing.xs,
     paddingBottom: spacing.sm,

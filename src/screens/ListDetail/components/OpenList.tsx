@@ -5,26 +5,42 @@ import { EmptyState } from "@components/feedback/EmptyState";
 import { ItemEditorSheet } from "@components/items/ItemEditorSheet";
 import { ScreenFrame } from "@components/layout/ScreenFrame";
 import { DeleteListSheet } from "@components/lists/DeleteListSheet";
+import { LeaveListSheet } from "@components/lists/LeaveListSheet";
 import { ListEditorSheet } from "@components/lists/ListEditorSheet";
 import { StorageBanner } from "@components/notices/StorageBanner";
 import { ToastHost } from "@components/notices/ToastHost";
 import { AddBar } from "@components/addBar/AddBar";
+import { SessionBanner } from "@components/sharing/SessionBanner";
 import type { Item } from "@domain/items/types";
 import { getListProgress } from "@domain/lists/list";
 import type { ShoppingList } from "@domain/lists/types";
+import { usePartnerAdditionToast } from "@hooks/usePartnerAdditionToast";
 
 import { ItemList } from "./ItemList";
 import { ListMenuSheet } from "./ListMenuSheet";
 import { ListTopBar } from "./ListTopBar";
+import { ShareSheet } from "./share/ShareSheet";
+
+const EMPTY_LIST_TEXT = {
+  title: "Add your first item",
+  message: "Type a name or scan a barcode.",
+};
+const AWAITING_ITEMS_TEXT = {
+  title: "You've joined",
+  message: "The items appear as soon as Punnet can connect.",
+};
 
 type OpenSheet =
-  { type: "menu" | "rename" | "delete" } | { type: "item"; item: Item };
+  | { type: "menu" | "rename" | "delete" | "leave" | "share" }
+  | { type: "item"; item: Item };
 
 export function OpenList({ list }: { list: ShoppingList }): ReactElement {
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const [lastAddedItem, setLastAddedItem] = useState<Item>();
   const progress = getListProgress(list);
   const isEmpty = progress.totalCount === 0;
+  const isAwaitingItems = list.role === "participant" && list.cursor === null;
+  usePartnerAdditionToast(list);
 
   function showSheet(sheet: OpenSheet): void {
     Keyboard.dismiss();
@@ -40,6 +56,7 @@ export function OpenList({ list }: { list: ShoppingList }): ReactElement {
             list={list}
             onRename={() => setOpenSheet({ type: "rename" })}
             onDelete={() => setOpenSheet({ type: "delete" })}
+            onLeave={() => setOpenSheet({ type: "leave" })}
             onClose={closeSheet}
           />
         );
@@ -47,6 +64,10 @@ export function OpenList({ list }: { list: ShoppingList }): ReactElement {
         return <ListEditorSheet header={list.header} onClose={closeSheet} />;
       case "delete":
         return <DeleteListSheet list={list} onClose={closeSheet} />;
+      case "leave":
+        return <LeaveListSheet list={list} onClose={closeSheet} />;
+      case "share":
+        return <ShareSheet list={list} onClose={closeSheet} />;
       case "item":
         return <ItemEditorSheet item={sheet.item} onClose={closeSheet} />;
     }
@@ -58,20 +79,22 @@ export function OpenList({ list }: { list: ShoppingList }): ReactElement {
   return (
     <ScreenFrame sheet={openSheet && renderSheet(openSheet)}>
       <ListTopBar
-        name={list.header.name}
+        list={list}
         progress={progress}
+        onShare={() => showSheet({ type: "share" })}
         onOpenMenu={() => showSheet({ type: "menu" })}
       />
       <StorageBanner />
+      {list.isShared && <SessionBanner />}
       <View style={styles.body}>
         {isEmpty ? (
           <EmptyState
-            title="Add your first item"
-            message="Type a name or scan a barcode."
+            {...(isAwaitingItems ? AWAITING_ITEMS_TEXT : EMPTY_LIST_TEXT)}
           />
         ) : (
           <ItemList
             listId={list.header.id}
+            isShared={list.isShared}
             itemToReveal={lastAddedItem}
             onEditItem={showItemEditor}
           />
@@ -80,7 +103,7 @@ export function OpenList({ list }: { list: ShoppingList }): ReactElement {
       </View>
       <AddBar
         listId={list.header.id}
-        autoFocus={isEmpty}
+        autoFocus={isEmpty && !isAwaitingItems}
         onItemAdded={setLastAddedItem}
       />
     </ScreenFrame>

@@ -20,7 +20,9 @@ export function useRevealItem(
   const listRef = useRef<FlatList<Row>>(null);
 
   const scrollToItem = useEffectEvent((itemId: string) => {
-    const index = rows.findIndex((row) => row.key === itemId);
+    const index = rows.findIndex(
+      (row) => row.type === "item" && row.item.id === itemId,
+    );
     if (index !== -1)
       listRef.current?.scrollToIndex({ index, viewPosition: 0.7 });
   });

@@ -12,6 +12,7 @@ import { getListIcon } from "@constants/listIcons";
 import { radii, spacing } from "@constants/theme";
 import { getListProgress } from "@domain/lists/list";
 import type { ShoppingList } from "@domain/lists/types";
+import { isAccessRevoked } from "@domain/sharing/membership";
 import { createThemedStyles, useStyles } from "@hooks/useStyles";
 
 type ListRowProps = {
@@ -19,6 +20,7 @@ type ListRowProps = {
   onOpen: () => void;
   onEdit: () => void;
   onDelete: () => void;
+  onLeave: () => void;
 };
 
 export function ListRow({
@@ -26,26 +28,28 @@ export function ListRow({
   onOpen,
   onEdit,
   onDelete,
+  onLeave,
 }: ListRowProps): ReactElement {
   const styles = useStyles(themedStyles);
   const { openCount, totalCount, doneFraction } = getListProgress(list);
+  const isRevoked = isAccessRevoked(list);
   const countText =
     totalCount === 0 ? "No items yet" : `${openCount}/${totalCount} to buy`;
-  const actions: SwipeAction[] = [
-    { label: "Edit", icon: "pencil-outline", onPress: onEdit },
-    {
-      label: "Delete",
-      icon: "trash-can-outline",
-      isDestructive: true,
-      onPress: onDelete,
-    },
-  ];
+  const caption = isRevoked ? "This list is no longer shared" : countText;
+  const removeAction: SwipeAction =
+    list.role === "owner"
+      ? { label: "Delete", icon: "trash-can-outline", onPress: onDelete }
+      : { label: "Leave", icon: "logout", onPress: onLeave };
+  const editActions: SwipeAction[] = isRevoked
+    ? []
+    : [{ label: "Edit", icon: "pencil-outline", onPress: onEdit }];
+  const actions = [...editActions, { ...removeAction, isDestructive: true }];
   return (
     <SwipeRow actions={actions} style={styles.card}>
       <Touchable
         aria-label={list.header.name}
         accessibilityValue={{
-          text: list.isShared ? `${countText}, shared` : countText,
+          text: list.isShared ? `${caption}, shared` : caption,
         }}
         onPress={onOpen}
         style={styles.row}
@@ -57,8 +61,11 @@ export function ListRow({
             {list.header.name}
           </AppText>
           <View style={styles.details}>
-            <AppText variant="caption" color="mutedText">
-              {countText}
+            <AppText
+              variant="caption"
+              color={isRevoked ? "warningText" : "mutedText"}
+            >
+              {caption}
             </AppText>
             {list.isShared && (
               <View style={styles.badge}>
@@ -70,7 +77,7 @@ export function ListRow({
             )}
           </View>
         </View>
-        <ProgressRing fraction={doneFraction} />
+        {!isRevoked && <ProgressRing fraction={doneFraction} />}
       </Touchable>
     </SwipeRow>
   );

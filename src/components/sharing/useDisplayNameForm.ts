@@ -1,0 +1,43 @@
+import { type ComponentProps, useState } from "react";
+
+import type { Result } from "@domain/result";
+import { parseDisplayName } from "@domain/text/parseText";
+import { useCommand } from "@hooks/useCommand";
+import { useAppSelector } from "@state/hooks";
+import { selectProfile } from "@state/sharing/sharingSlice";
+
+import type { DisplayNameField } from "./DisplayNameField";
+
+type DisplayNameForm = {
+  fieldProps: ComponentProps<typeof DisplayNameField>;
+  isRunning: boolean;
+  submitForm: (
+    command: (displayName: string) => Promise<Result<void>>,
+    onSuccess?: () => void,
+  ) => void;
+};
+
+/** Holds a display name, at first the user's current one, and the state of its submission. */
+export function useDisplayNameForm(): DisplayNameForm {
+  const profile = useAppSelector(selectProfile);
+  const [displayName, setDisplayName] = useState(profile?.displayName ?? "");
+  const { isRunning, error, clearError, runCommand } = useCommand();
+
+  function handleChange(text: string): void {
+    setDisplayName(text);
+    clearError();
+  }
+
+  return {
+    fieldProps: {
+      value: displayName,
+      error,
+      // A failed request shows its message without marking the field.
+      hasError: error !== undefined && !parseDisplayName(displayName).ok,
+      onChangeText: handleChange,
+    },
+    isRunning,
+    submitForm: (command, onSuccess) =>
+      runCommand(() => command(displayName), onSuccess),
+  };
+}

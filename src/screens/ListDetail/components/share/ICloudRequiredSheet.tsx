@@ -1,0 +1,59 @@
+import type { ReactElement } from "react";
+
+import { Button } from "@components/buttons/Button";
+import { IconMessage } from "@components/feedback/IconMessage";
+import { Sheet } from "@components/layout/Sheet";
+import { useServices } from "@contexts/ServicesProvider";
+import type { AccountStatus } from "@services/syncStore/SyncStore";
+
+type ICloudRequiredSheetProps = {
+  title: string;
+  accountStatus: Exclude<AccountStatus, "signedIn">;
+  onClose: () => void;
+};
+
+export function ICloudRequiredSheet({
+  title,
+  accountStatus,
+  onClose,
+}: ICloudRequiredSheetProps): ReactElement {
+  const { platformDialogs } = useServices();
+
+  if (accountStatus === "unsupported") {
+    return (
+      <Sheet
+        title={title}
+        onClose={onClose}
+        actions={
+          <Button label="OK" variant="tinted" isWide onPress={onClose} />
+        }
+      >
+        <IconMessage
+          icon="cellphone-link"
+          title="Sharing starts on an iPhone"
+          message="It needs iCloud, which this phone doesn't have. Send the list as text to someone with an iPhone, and ask them to invite you back."
+        />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      actions={
+        <Button
+          label="Open Settings"
+          isWide
+          onPress={() => platformDialogs.openSettings()}
+        />
+      }
+    >
+      <IconMessage
+        isWarning
+        icon="cloud-outline"
+        title="Sign in to iCloud to share"
+        message="You can do that at the top of your phone's Settings. Your lists keep working without it."
+      />
+    </Sheet>
+  );
+}
