@@ -29,6 +29,7 @@ export default defineConfig({
       testMatch: "*.scenes.ts",
       use: { deviceScaleFactor: 2 },
     },
+    { name: "benchmark", testDir: "benchmarks", testMatch: "*.bench.ts" },
   ],
   webServer: {
     command: `serve --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${PREVIEW_PORT} dist/preview`,

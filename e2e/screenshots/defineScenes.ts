@@ -1,6 +1,8 @@
 import type { Page } from "@playwright/test";
 
 import { test } from "../support/fixtures";
+import { test as sharingTest } from "../support/sharingFixtures";
+import type { TestServer } from "../support/testServer";
 
 const PHONES = [
   { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
@@ -8,17 +10,26 @@ const PHONES = [
 ];
 const ANIMATION_TIMEOUT_MS = 700;
 
-/** Defines a test per scene and phone that writes `screenshots/<width>/<name>-<light|dark>.png`. */
-export function defineScenes(
-  scenes: Record<string, (page: Page) => Promise<unknown>>,
-): void {
-  for (const [name, arrangeScene] of Object.entries(scenes)) {
-    for (const { viewport, insets } of PHONES) {
-      test(`${name} at ${viewport.width}`, async ({ context, page }) => {
+type Scene<Inputs extends unknown[]> = (
+  page: Page,
+  ...inputs: Inputs
+) => Promise<unknown>;
+
+/** Returns a test body per scene and phone that writes `screenshots/<width>/<name>-<light|dark>.png`. */
+function listCaptures<Inputs extends unknown[]>(
+  scenes: Record<string, Scene<Inputs>>,
+): {
+  title: string;
+  captureScene: (page: Page, ...inputs: Inputs) => Promise<void>;
+}[] {
+  return Object.entries(scenes).flatMap(([name, arrangeScene]) =>
+    PHONES.map(({ viewport, insets }) => ({
+      title: `${name} at ${viewport.width}`,
+      async captureScene(page, ...inputs) {
         await page.setViewportSize(viewport);
-        const devTools = await context.newCDPSession(page);
+        const devTools = await page.context().newCDPSession(page);
         await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
-        await arrangeScene(page);
+        await arrangeScene(page, ...inputs);
 
         for (const colorScheme of ["light", "dark"] as const) {
           await page.emulateMedia({ colorScheme });
@@ -27,7 +38,20 @@ export function defineScenes(
             path: `screenshots/${viewport.width}/${name}-${colorScheme}.png`,
           });
         }
-      });
-    }
-  }
+      },
+    })),
+  );
+}
+
+export function defineScenes(scenes: Record<string, Scene<[]>>): void {
+  for (const { title, captureScene } of listCaptures(scenes))
+    test(title, ({ page }) => captureScene(page));
+}
+
+/** Defines scenes that run against the real server. */
+export function defineSharingScenes(
+  scenes: Record<string, Scene<[server: TestServer]>>,
+): void {
+  for (const { title, captureScene } of listCaptures(scenes))
+    sharingTest(title, ({ page, server }) => captureScene(page, server));
 }
