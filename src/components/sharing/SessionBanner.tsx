@@ -4,7 +4,7 @@ import { useSharing } from "@contexts/SharingProvider";
 import { useAccountStatus } from "@hooks/useAccountStatus";
 import { useCommand } from "@hooks/useCommand";
 import { useAppSelector } from "@state/hooks";
-import { selectIsSignedOut } from "@state/sharing/sharingSlice";
+import { selectIsSignedOut, selectProfile } from "@state/sharing/sharingSlice";
 
 import { WarningBanner } from "../feedback/WarningBanner";
 
@@ -12,6 +12,7 @@ const TITLE = "Sharing is paused";
 
 function SignedOutBanner(): ReactElement | null {
   const sharing = useSharing();
+  const profile = useAppSelector(selectProfile);
   const accountStatus = useAccountStatus();
   const { error, runCommand } = useCommand();
 
@@ -30,7 +31,8 @@ function SignedOutBanner(): ReactElement | null {
       message={error ?? "Your changes are saved on this phone."}
       action={{
         label: "Sign in again",
-        onPress: () => runCommand(() => sharing.signInWithApple()),
+        onPress: () =>
+          runCommand(() => sharing.signInWithApple(profile?.displayName)),
       }}
     />
   );

@@ -5,6 +5,7 @@ import { WAITING_STATUS_DELAY_MS } from "@components/sharing/useSyncStatus";
 import { addItem } from "@state/items/addItemThunks";
 import { deleteItem } from "@state/items/deleteItemThunks";
 import { toggleItem, updateItem } from "@state/items/editItemThunks";
+import { selectProfile } from "@state/sharing/sharingSlice";
 import { delayReply } from "@test/fakes/backend/backendClient";
 import { setOnline } from "@test/fakes/netInfo";
 import {
@@ -132,6 +133,20 @@ describe("an ended session", () => {
     expect(server.lists.get(listId)?.getItems()).toMatchObject([
       { checked: true },
     ]);
+  });
+
+  test("keeps the display name when signing in again creates a new account", async () => {
+    const { server, runtime } = await renderJoinedList();
+    server.accounts.revokeSessions();
+    runtime.services.identityProvider.requestIdentityToken = async (nonce) =>
+      `test:noor:${nonce}`;
+    await pressCheckbox("Milk");
+
+    await pressButton("Sign in again");
+
+    expect(selectProfile(runtime.reduxStore.getState())?.displayName).toBe(
+      "Sam",
+    );
   });
 
   test("tells a guest to ask for a new invitation", async () => {

@@ -11,7 +11,8 @@ import { toggleItem, updateItem } from "../items/editItemThunks";
 import { selectProduct } from "../products/productSelectors";
 import { selectSortedStores, selectStoreIndex } from "../stores/storeSelectors";
 import { createStore, deleteStore, updateStore } from "../stores/storeThunks";
-import { mergeDuplicatePair } from "./sharingThunks";
+import { toastQueued } from "../toast/toastSlice";
+import { leaveList, mergeDuplicatePair } from "./sharingThunks";
 
 const MARKET_MILK = [{ name: "Milk", quantity: 2, storeName: "Market" }];
 
@@ -124,4 +125,14 @@ test("a delete that follows a delivered edit shows no toast", async () => {
   await runTimers();
 
   expect(alex.state.toast.current).toBeNull();
+});
+
+test("leaving a list dismisses its Undo and the toast queued behind it", async () => {
+  const { sam, listId } = await startSharedList();
+  sam.dispatch(toggleItem(getItem(sam.runtime, "Milk")));
+  sam.dispatch(toastQueued({ message: "Alex added Yeast" }));
+
+  sam.dispatch(leaveList(listId));
+
+  expect(sam.state.toast).toEqual({ current: null, next: null });
 });

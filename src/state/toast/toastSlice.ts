@@ -23,7 +23,8 @@ type ToastState = { current: ToastContent | null; next: ToastContent | null };
 const initialState: ToastState = { current: null, next: null };
 
 function dismissToastOfList(state: ToastState, listId: string): void {
-  if (state.current?.action?.command.listId === listId) state.current = null;
+  if (state.current?.action?.command.listId === listId)
+    Object.assign(state, initialState);
 }
 
 export const toastSlice = createSlice({
