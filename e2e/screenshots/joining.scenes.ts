@@ -69,6 +69,19 @@ defineSharingScenes({
   },
   "join-again": async (page, server) =>
     openInvitation(page, (await openJoinedList(page, server)).code, "sam"),
+  "joined-unfetched": async (page, server) => {
+    await page.route("**/changes*", (route) => route.abort());
+    await openJoinedList(page, server);
+  },
+  "joined-guest-signed-out": async (page, server) => {
+    const { code } = await createInvitation(server);
+    await acceptInvitation(page, code, "android");
+    await page.evaluate(() =>
+      localStorage.removeItem("punnet-dev:credentials:android"),
+    );
+    await page.reload();
+    await page.getByRole("checkbox").first().waitFor();
+  },
   "joined-people": async (page, server) => {
     await openJoinedList(page, server);
     await getButton(page, "Share list").click();

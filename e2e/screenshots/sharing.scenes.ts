@@ -85,6 +85,12 @@ defineSharingScenes({
     await openOwnerSheet(page, server);
     await getButton(page, "Remove Sam").click();
   },
+  "share-remove-failed": async (page, server) => {
+    await openOwnerSheet(page, server);
+    await page.route("**/participants/*", (route) => route.abort());
+    await getButton(page, "Remove Sam").click();
+    await getButton(page, "Remove").click();
+  },
   "share-stop": async (page, server) => {
     await openOwnerSheet(page, server);
     await getButton(page, "Stop sharing").click();

@@ -52,8 +52,8 @@ test("a row shows its open and total counts", async () => {
 test("a shared list has a badge", async () => {
   const runtime = await renderApp({ lists: [WEEKLY] });
 
-  act(
-    () =>
+  await act(
+    async () =>
       void runtime.reduxStore.dispatch(
         listChanged({ ...getList(runtime), isShared: true }),
       ),
