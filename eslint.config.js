@@ -86,6 +86,14 @@ module.exports = defineConfig([
     rules: {
       "@typescript-eslint/explicit-module-boundary-types": "error",
       "@typescript-eslint/no-non-null-assertion": "error",
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            ":matches(JSXFragment, JSXElement[openingElement.name.name='View']) > JSXExpressionContainer > Literal[value=' ']",
+          message: "React Native cannot render a space outside a Text.",
+        },
+      ],
       "no-restricted-properties": [
         "error",
         ...[

@@ -1,4 +1,4 @@
-import { TextInput } from "react-native";
+import { AccessibilityInfo, TextInput } from "react-native";
 
 const MAX_TAP_DISTANCE = 10;
 const BLUR_SUPPRESSION_MS = 200;
@@ -68,6 +68,12 @@ export function installBrowserShims(): void {
     currentlyFocusedInput: TextInput.State.currentlyFocusedField.bind(
       TextInput.State,
     ),
+  });
+
+  // react-native-web always reports a screen reader, and returns no subscription for that event.
+  Object.assign(AccessibilityInfo, {
+    isScreenReaderEnabled: async () => false,
+    addEventListener: () => ({ remove: () => {} }),
   });
 
   const style = document.createElement("style");

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import {
+  advanceTime,
   fillField,
   pressButton,
   pressRadio,
@@ -42,6 +43,16 @@ test("a keystroke that overtakes the clearing of the field starts the next name"
   expect(screen.getByLabelText(FIELD)).toHaveDisplayValue("e");
 });
 
+test("a word inserted after a pause is kept whole", async () => {
+  await renderOpenList();
+  await submitField(FIELD, "Pea");
+  await advanceTime(500);
+
+  fillField(FIELD, "Pear");
+
+  expect(screen.getByLabelText(FIELD)).toHaveDisplayValue("Pear");
+});
+
 test("pasted text that starts with the previous name is kept whole", async () => {
   await renderOpenList();
   await submitField(FIELD, "milk");
@@ -74,6 +85,16 @@ test("Undo of a merge restores the quantity and the store", async () => {
   await pressButton("Undo");
 
   expect(getItems(runtime)).toMatchObject([{ quantity: 1, storeId: null }]);
+});
+
+test("editing the merged quantity withdraws the merge's Undo", async () => {
+  await renderOpenList([{ name: "Peas" }]);
+  await submitField(FIELD, "peas");
+
+  await pressButton("Edit Peas");
+  await submitField("Quantity", "500");
+
+  expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
 });
 
 describe("store chips", () => {

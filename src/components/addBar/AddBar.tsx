@@ -91,7 +91,6 @@ export function AddBar({
   };
   return (
     <>
-      {" "}
       {showsSuggestions && (
         <Scrim opacity={0.5} onPress={() => Keyboard.dismiss()} />
       )}

@@ -1,4 +1,7 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
+
+/** The time that a native input needs to apply a rendered value. */
+const NATIVE_UPDATE_DELAY_MS = 150;
 
 type RapidEntry = {
   text: string;
@@ -16,6 +19,15 @@ type RapidEntry = {
 export function useRapidEntry(): RapidEntry {
   const [text, setText] = useState("");
   const nativeState = useRef({ text: "", submittedLength: 0 });
+
+  useEffect(() => {
+    const renderedState = nativeState.current;
+    const timeout = setTimeout(() => {
+      if (nativeState.current === renderedState)
+        nativeState.current = { text, submittedLength: 0 };
+    }, NATIVE_UPDATE_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [text]);
 
   function getLatestText(): string {
     return nativeState.current.text.slice(nativeState.current.submittedLength);

@@ -26,6 +26,8 @@ export function ScreenFrame({
       >
         <View
           aria-hidden={Boolean(sheet)}
+          // Without this, toggling aria-hidden re-parents the native children.
+          collapsable={false}
           style={[
             styles.content,
             { paddingTop: insets.top, paddingBottom: insets.bottom },

@@ -31,6 +31,7 @@ type SheetProps = PropsWithChildren<{
   actions?: ReactNode;
   /** When true, the user confirms before `onClose` is called. */
   hasUnsavedChanges?: boolean;
+  scrimOpacity?: number;
   onClose: () => void;
 }>;
 
@@ -42,6 +43,7 @@ export function Sheet({
   title,
   actions,
   hasUnsavedChanges = false,
+  scrimOpacity,
   onClose,
   children,
 }: SheetProps): ReactElement {
@@ -65,7 +67,11 @@ export function Sheet({
   };
   return (
     <>
-      <Scrim onPress={requestClose} />
+      <Scrim
+        label={title === undefined ? "Close sheet" : undefined}
+        opacity={scrimOpacity}
+        onPress={requestClose}
+      />
       <Animated.View
         exiting={SlideOutDown.duration(MOTION_DURATION_MS)}
         pointerEvents="box-none"

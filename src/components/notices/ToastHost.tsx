@@ -3,6 +3,7 @@ import { type ReactElement, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@constants/theme";
+import { useIsScreenReaderEnabled } from "@hooks/useIsScreenReaderEnabled";
 import { useAppDispatch, useAppSelector } from "@state/hooks";
 import { runToastCommand } from "@state/toast/runToastCommand";
 import { toastDismissed } from "@state/toast/toastSlice";
@@ -10,6 +11,7 @@ import { toastDismissed } from "@state/toast/toastSlice";
 import { Toast } from "../feedback/Toast";
 
 export const TOAST_DURATION_MS = 6000;
+const SCREEN_READER_TOAST_DURATION_MS = 30_000;
 
 /** Shows the current toast along the bottom edge of its parent, on the focused screen only. */
 export function ToastHost(): ReactElement {
@@ -19,14 +21,15 @@ export function ToastHost(): ReactElement {
     isFocused ? state.toast.current : null,
   );
 
+  const durationMs = useIsScreenReaderEnabled()
+    ? SCREEN_READER_TOAST_DURATION_MS
+    : TOAST_DURATION_MS;
+
   useEffect(() => {
     if (!toast) return undefined;
-    const timeout = setTimeout(
-      () => dispatch(toastDismissed()),
-      TOAST_DURATION_MS,
-    );
+    const timeout = setTimeout(() => dispatch(toastDismissed()), durationMs);
     return () => clearTimeout(timeout);
-  }, [dispatch, toast]);
+  }, [dispatch, durationMs, toast]);
 
   const action = toast?.action;
   return (

@@ -44,7 +44,7 @@ function selectNoticeType(
 
 type ItemSyncNoticeProps = { item: Item; leftInset: number };
 
-/** The strip under a row of a shared list that needs the user's decision. */
+/** The strip under a row that needs the user's decision. */
 export function ItemSyncNotice({
   item,
   leftInset,

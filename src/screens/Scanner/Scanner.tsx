@@ -50,6 +50,7 @@ export function Scanner({
             scan={scan}
             target={target}
             sheetTop={sheetTop}
+            isOverViewfinder={hasViewfinder}
             onClose={closePreview}
           />
         )

@@ -33,7 +33,7 @@ function showMergeToast(item: Item, itemBeforeMerge: Item): AppThunk {
       showUndoToast(`${item.name} was on the list. Now ${amountText}.`, {
         type: "updateItem",
         listId: item.listId,
-        itemId: item.id,
+        item,
         fields: pickChangedFields(item, getItemFields(itemBeforeMerge)),
       }),
     );

@@ -8,11 +8,7 @@ import { type ItemReference, selectItem } from "../lists/listSelectors";
 import { commitListChanges } from "../lists/listThunks";
 import type { AppThunk } from "../reduxStore";
 import { selectStoreIndex } from "../stores/storeSelectors";
-import {
-  showAddAgainToast,
-  showUndoToast,
-  toastDismissed,
-} from "../toast/toastSlice";
+import { showAddAgainToast, showUndoToast } from "../toast/toastSlice";
 
 /** Writes `fields` over the item's current state. Returns undefined when nothing changed. */
 export function updateItem(
@@ -72,18 +68,19 @@ export function toggleItem(reference: ItemReference): AppThunk {
     const openFields = { checked: false, checkedAt: null };
     if (item.checked) {
       dispatch(updateItem(item, openFields));
-      const command = getState().toast.current?.action?.command;
-      if (command?.type === "updateItem" && command.itemId === item.id)
-        dispatch(toastDismissed());
+
       return;
     }
 
-    dispatch(updateItem(item, { checked: true, checkedAt: Date.now() }));
+    const checkedItem = dispatch(
+      updateItem(item, { checked: true, checkedAt: Date.now() }),
+    );
+    if (!checkedItem) return;
     dispatch(
       showUndoToast(`${item.name} checked off`, {
         type: "updateItem",
         listId: item.listId,
-        itemId: item.id,
+        item: checkedItem,
         fields: openFields,
       }),
     );

@@ -33,7 +33,6 @@ export function selectDuplicatePair(
   state: RootState,
   { id, listId }: ItemReference,
 ): DuplicatePair | undefined {
-  if (!selectList(state, listId)?.isShared) return undefined;
   return selectDuplicatePairs(state, listId).get(id);
 }
 

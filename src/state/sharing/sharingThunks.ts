@@ -101,7 +101,7 @@ export function mergeDuplicatePair(reference: ItemReference): AppThunk {
       showUndoToast(`${item.name} merged`, {
         type: "splitItem",
         listId,
-        itemId: item.id,
+        item,
         fields: pickChangedFields(item, getItemFields(original)),
         items: [duplicate],
       }),

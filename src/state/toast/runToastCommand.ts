@@ -8,12 +8,7 @@ export function runToastCommand(command: ToastCommand): AppThunk {
     dispatch(toastDismissed());
     switch (command.type) {
       case "updateItem":
-        dispatch(
-          updateItem(
-            { id: command.itemId, listId: command.listId },
-            command.fields,
-          ),
-        );
+        dispatch(updateItem(command.item, command.fields));
         break;
       case "restoreItems":
         dispatch(restoreItems(command.listId, command.items));

@@ -1,10 +1,12 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { Item, ItemFields } from "@domain/items/types";
+import type { ShoppingList } from "@domain/lists/types";
 
 import { listChanged, listDeleted, listRemoved } from "../lists/listsSlice";
 
-type ItemUpdate = { itemId: string; fields: Partial<ItemFields> };
+/** `fields` undo the action that produced `item`. */
+type ItemUpdate = { item: Item; fields: Partial<ItemFields> };
 
 /** What a toast's button does, as serialisable data. */
 export type ToastCommand = { listId: string } & (
@@ -25,6 +27,16 @@ const initialState: ToastState = { current: null, next: null };
 function dismissToastOfList(state: ToastState, listId: string): void {
   if (state.current?.action?.command.listId === listId)
     Object.assign(state, initialState);
+}
+
+/** An undo is outdated once a later edit has changed a field that it would overwrite. */
+function isOutdated(command: ToastCommand, list: ShoppingList): boolean {
+  if (!("fields" in command)) return false;
+  const currentVersions = list.items.records[command.item.id]?.fieldVersions;
+  const fieldNames = Object.keys(command.fields) as (keyof ItemFields)[];
+  return fieldNames.some(
+    (name) => currentVersions?.[name] !== command.item.fieldVersions[name],
+  );
 }
 
 export const toastSlice = createSlice({
@@ -50,7 +62,9 @@ export const toastSlice = createSlice({
         dismissToastOfList(state, listId),
       )
       .addCase(listChanged, (state, { payload: list }) => {
-        if (list.isLeaving) dismissToastOfList(state, list.header.id);
+        const command = state.current?.action?.command;
+        if (list.isLeaving || (command && isOutdated(command, list)))
+          dismissToastOfList(state, list.header.id);
       }),
 });
 

@@ -24,6 +24,8 @@ type ProductPreviewSheetProps = {
   target: ScanTarget;
   /** Receives the position of the sheet's top edge. */
   sheetTop: SharedValue<number>;
+  /** The viewfinder dims itself around its framing box, so it needs no scrim. */
+  isOverViewfinder: boolean;
   onClose: (addedItem?: Item) => void;
 };
 
@@ -31,6 +33,7 @@ export function ProductPreviewSheet({
   scan,
   target,
   sheetTop,
+  isOverViewfinder,
   onClose,
 }: ProductPreviewSheetProps): ReactElement {
   const isOnline = useAppSelector(selectIsOnline);
@@ -48,6 +51,7 @@ export function ProductPreviewSheet({
 
   return (
     <Sheet
+      scrimOpacity={isOverViewfinder ? 0 : 1}
       hasUnsavedChanges={form.hasTypedText}
       onClose={() => onClose()}
       actions={
