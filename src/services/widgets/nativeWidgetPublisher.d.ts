@@ -1,0 +1,3 @@
+import type { WidgetPublisher } from "./WidgetPublisher";
+
+export function createNativeWidgetPublisher(): WidgetPublisher;
