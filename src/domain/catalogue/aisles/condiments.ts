@@ -1,0 +1,32 @@
+import type { CatalogueEntry } from "../types";
+
+export const CONDIMENTS: CatalogueEntry[] = [
+  { name: "Olive oil", emoji: "🫒", isCommon: true, allowsAnyModifier: true },
+  { name: "Salt", aliases: ["Sea salt", "Table salt"], emoji: "🧂" },
+  { name: "Black pepper", aliases: ["Pepper"] },
+  { name: "Vegetable oil" },
+  { name: "Sunflower oil" },
+  { name: "Rapeseed oil", americanName: "Canola oil" },
+  { name: "Vinegar" },
+  { name: "Ketchup" },
+  { name: "Mayonnaise", aliases: ["Mayo"] },
+  { name: "Mustard" },
+  { name: "Soy sauce" },
+  { name: "Hot sauce", aliases: ["Chilli sauce", "Sriracha"], emoji: "🌶️" },
+  { name: "Pasta sauce" },
+  { name: "Pesto" },
+  { name: "Salsa" },
+  { name: "Salad dressing" },
+  {
+    name: "Stock cubes",
+    americanName: "Bouillon cubes",
+    aliases: ["Stock", "Broth"],
+  },
+  { name: "Gravy" },
+  { name: "Curry paste" },
+  { name: "Paprika" },
+  { name: "Cumin" },
+  { name: "Cinnamon" },
+  { name: "Oregano" },
+  { name: "Chilli powder", americanName: "Chili powder" },
+];

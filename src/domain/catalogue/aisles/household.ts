@@ -1,0 +1,56 @@
+import type { CatalogueEntry } from "../types";
+
+export const HOUSEHOLD: CatalogueEntry[] = [
+  {
+    name: "Toilet roll",
+    americanName: "Toilet paper",
+    aliases: ["Loo roll"],
+    emoji: "🧻",
+    isCommon: true,
+  },
+  {
+    name: "Kitchen roll",
+    americanName: "Paper towels",
+    emoji: "🧻",
+    isCommon: true,
+  },
+  {
+    name: "Washing-up liquid",
+    americanName: "Dish soap",
+    emoji: "🧴",
+    isCommon: true,
+  },
+  {
+    name: "Bin bags",
+    americanName: "Trash bags",
+    aliases: ["Bin liners", "Garbage bags"],
+    emoji: "🗑️",
+    isCommon: true,
+  },
+  { name: "Laundry detergent", aliases: ["Washing powder"], emoji: "🧺" },
+  { name: "Fabric conditioner", americanName: "Fabric softener" },
+  { name: "Dishwasher tablets", americanName: "Dishwasher pods" },
+  { name: "Dishwasher salt" },
+  { name: "Sponges", emoji: "🧽" },
+  {
+    name: "Surface cleaner",
+    americanName: "All-purpose cleaner",
+    aliases: ["Cleaner"],
+  },
+  { name: "Bleach" },
+  { name: "Rubber gloves", emoji: "🧤" },
+  { name: "Tea towels", americanName: "Dish towels" },
+  {
+    name: "Kitchen foil",
+    americanName: "Aluminum foil",
+    aliases: ["Foil", "Tin foil"],
+  },
+  { name: "Cling film", americanName: "Plastic wrap" },
+  { name: "Baking paper", americanName: "Parchment paper" },
+  { name: "Freezer bags" },
+  { name: "Tissues" },
+  { name: "Batteries", emoji: "🔋", allowsAnyModifier: true },
+  { name: "Light bulbs", emoji: "💡", allowsAnyModifier: true },
+  { name: "Candles", emoji: "🕯️", allowsAnyModifier: true },
+  { name: "Matches" },
+];
