@@ -16,7 +16,7 @@ export function getNextSortIndex(records: Sortable[]): number {
 }
 
 /** Returns undefined when no integer lies between the two neighbours. */
-function findSortIndexBetween(
+export function findSortIndexBetween(
   previous: Sortable | undefined,
   next: Sortable | undefined,
 ): number | undefined {
