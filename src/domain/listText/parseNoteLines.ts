@@ -1,0 +1,147 @@
+import { isUnit } from "../quantity/parseAmount";
+import { createSuccess } from "../result";
+import { getNameKey } from "../text/normalizeText";
+import {
+  createItemLine,
+  isBlank,
+  isDivider,
+  isTitle,
+  isTooLong,
+  LINE_TOO_LONG,
+  type LineContent,
+  stripMarkers,
+} from "./lineSyntax";
+import { findHeadingText, parseStoreText } from "./parseHeading";
+import { isRecognizedItem, parseItemText } from "./parseItemText";
+import type { PastedLine } from "./types";
+
+const LEADING_INTEGER = /^\d+(?::| [-–—])? (\S+)/;
+const MIN_NUMBERED_LINE_COUNT = 4;
+
+type NoteLine = LineContent & {
+  text: string;
+  startsParagraph: boolean;
+  /** Defined when the line has a heading's syntax or names a known store. */
+  headingText: string | undefined;
+};
+
+function readLines(lines: string[], storeNames: string[]): NoteLine[] {
+  const storeKeys = new Set(storeNames.map(getNameKey));
+  return lines.flatMap((text, index) => {
+    if (isBlank(text)) return [];
+    const line = stripMarkers(isTooLong(text) ? "" : text);
+    const storeName = storeKeys.has(getNameKey(line.content))
+      ? line.content
+      : undefined;
+    return {
+      ...line,
+      text: text.trim(),
+      startsParagraph: isBlank(lines[index - 1] ?? ""),
+      headingText:
+        line.hasMarker && !line.content.endsWith(":")
+          ? undefined
+          : (findHeadingText(line.content) ?? storeName),
+    };
+  });
+}
+
+/** Leading integers that count 1, 2, 3, 4 through the whole text are numbering, not quantities. */
+function stripNumbering(lines: NoteLine[]): NoteLine[] {
+  const matches = lines
+    .map((line) => LEADING_INTEGER.exec(line.content))
+    .filter((match) => match !== null);
+  const isNumbered =
+    matches.length >= MIN_NUMBERED_LINE_COUNT &&
+    !lines.some((line) => line.hasMarker) &&
+    matches.every(
+      ([text, word = ""], index) =>
+        parseInt(text, 10) === index + 1 && !isUnit(word),
+    );
+  return isNumbered
+    ? lines.map((line) => ({
+        ...line,
+        content: line.content.replace(LEADING_INTEGER, "$1"),
+      }))
+    : lines;
+}
+
+/** Returns the plain lines that are followed by a bulleted list. */
+function findImplicitHeadings(
+  lines: NoteLine[],
+  decimalSeparator: string,
+): Set<NoteLine> {
+  if (!lines.some((line) => line.hasBullet)) return new Set();
+  const candidates = lines.filter(
+    (line, index) =>
+      !line.hasMarker &&
+      line.headingText === undefined &&
+      lines[index + 1]?.hasMarker &&
+      !isRecognizedItem(line.content, decimalSeparator),
+  );
+  // With no candidate at the start of a paragraph, they are items that lack their bullet.
+  return new Set(
+    candidates.some((line) => line.startsParagraph) ? candidates : [],
+  );
+}
+
+function startsWithTitle(
+  lines: NoteLine[],
+  implicitHeadings: Set<NoteLine>,
+  decimalSeparator: string,
+): boolean {
+  const [first, second] = lines;
+  if (!first || first.hasMarker) return false;
+  if (isTitle(first.content)) return true;
+  if (implicitHeadings.has(first)) return implicitHeadings.size === 1;
+  if (first.content.startsWith("# "))
+    return !lines.slice(1).some((line) => line.content.startsWith("# "));
+
+  const precedesHeading =
+    second !== undefined &&
+    (second.headingText !== undefined || implicitHeadings.has(second));
+  if (!precedesHeading) return false;
+  if (first.headingText !== undefined) return true;
+  return (
+    lines.some((line) => line.hasBullet) &&
+    !isRecognizedItem(first.content, decimalSeparator)
+  );
+}
+
+/** Parses the `textLines` of a note or a chat. A heading sets the store of the items below it. */
+export function parseNoteLines(
+  textLines: string[],
+  decimalSeparator: string,
+  storeNames: string[],
+): PastedLine[] {
+  const lines = stripNumbering(readLines(textLines, storeNames));
+  const contentLines = lines.filter((line) => !isDivider(line.content));
+  const implicitHeadings = findImplicitHeadings(contentLines, decimalSeparator);
+  const hasTitle = startsWithTitle(
+    contentLines,
+    implicitHeadings,
+    decimalSeparator,
+  );
+
+  let storeName: string | null = null;
+  return lines.map((line): PastedLine => {
+    const { text, content, isDone } = line;
+    if (isTooLong(text)) return createItemLine(text, LINE_TOO_LONG);
+    if ((hasTitle && line === contentLines[0]) || isDivider(content))
+      return { text, kind: "label" };
+
+    const headingText = implicitHeadings.has(line) ? content : line.headingText;
+    if (headingText !== undefined) {
+      const store = parseStoreText(headingText);
+      storeName = store.ok ? store.value : null;
+      return store.ok
+        ? { text, kind: "heading", storeName }
+        : createItemLine(text, store);
+    }
+
+    const item = parseItemText(content, decimalSeparator);
+    return createItemLine(
+      text,
+      item.ok ? createSuccess({ ...item.value, storeName, isDone }) : item,
+    );
+  });
+}
