@@ -2,6 +2,21 @@ import type { ExpoConfig } from "expo/config";
 
 const APPLICATION_ID = "app.punnet";
 const BRAND_COLOR = "#1B6B47";
+/** Both stores require a greater value for each upload. */
+const BUILD_NUMBER = 1;
+
+/** App links are verified on the default port and at the host's root, so `apiUrl` can have no port or path. */
+function parseServerHost(apiUrl = ""): string {
+  const url = URL.canParse(apiUrl) ? new URL(apiUrl) : undefined;
+  if (!url || apiUrl !== `https://${url.hostname}`) {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must be the server's HTTPS origin, such as https://punnet.example, with no port, path or trailing slash. Received "${apiUrl}". See docs/release.md.`,
+    );
+  }
+  return url.hostname;
+}
+
+const serverHost = parseServerHost(process.env.EXPO_PUBLIC_API_URL);
 
 const config: ExpoConfig = {
   name: "Punnet",
@@ -14,15 +29,49 @@ const config: ExpoConfig = {
   icon: "./assets/icon.png",
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    usesAppleSignIn: true,
+    associatedDomains: [`applinks:${serverHost}`],
+    // The plugin of react-native-cloud-storage would also add a public iCloud Drive container.
+    entitlements: {
+      "com.apple.developer.icloud-container-identifiers": [],
+      "com.apple.developer.ubiquity-kvstore-identifier":
+        "$(TeamIdentifierPrefix)$(CFBundleIdentifier)",
+    },
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      // expo-widgets uses the app group's UserDefaults and has no manifest of its own.
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: "NSPrivacyAccessedAPICategoryUserDefaults",
+          NSPrivacyAccessedAPITypeReasons: ["1C8F.1"],
+        },
+      ],
+    },
     // AsyncStorage holds the user's lists, so device backups must include it.
     infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
+    intentFilters: [
+      {
+        action: "VIEW",
+        autoVerify: true,
+        category: ["BROWSABLE", "DEFAULT"],
+        data: [{ scheme: "https", host: serverHost, pathPrefix: "/i/" }],
+      },
+    ],
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.WRITE_EXTERNAL_STORAGE",
       "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.ACCESS_WIFI_STATE",
+      "android.permission.FOREGROUND_SERVICE",
+      "android.permission.USE_BIOMETRIC",
+      "android.permission.USE_FINGERPRINT",
     ],
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
@@ -30,6 +79,8 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    // Mods run in reverse order, so this one must be first to see the others' output.
+    "./plugins/withoutUnusedCapabilities",
     [
       "expo-camera",
       {
@@ -48,10 +99,41 @@ const config: ExpoConfig = {
         dark: { backgroundColor: "#0E1411" },
       },
     ],
+    [
+      "expo-widgets",
+      {
+        bundleIdentifier: `${APPLICATION_ID}.widgets`,
+        groupIdentifier: `group.${APPLICATION_ID}`,
+        widgets: [
+          {
+            name: "HomeWidget",
+            displayName: "Shopping list",
+            description: "See what is left to buy, store by store.",
+            ios: {
+              supportedFamilies: ["systemSmall", "systemMedium", "systemLarge"],
+              contentMarginsDisabled: true,
+            },
+          },
+          {
+            name: "LockWidget",
+            displayName: "List progress",
+            description: "See how much of your list is done.",
+            ios: { supportedFamilies: ["accessoryCircular"] },
+          },
+        ],
+      },
+    ],
+    [
+      "expo-secure-store",
+      { faceIDPermission: false, configureAndroidBackup: false },
+    ],
+    "expo-apple-authentication",
+    "expo-background-task",
     "expo-font",
     "expo-image",
     "expo-localization",
     "./plugins/withAsyncStorageSize",
+    "./plugins/withBackupRules",
     "./plugins/withoutMlKitMetrics",
   ],
   // Open Food Facts receives `contact` in the User-Agent header.
