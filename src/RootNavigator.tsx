@@ -9,11 +9,15 @@ import type { ReactElement } from "react";
 import type { RootStackParamList } from "@constants/navigation";
 import { useServices } from "@contexts/ServicesProvider";
 import { useColors, useThemeScheme } from "@contexts/ThemeProvider";
+import { BuyAgain } from "@screens/BuyAgain/BuyAgain";
 import { Invitation } from "@screens/Invitation/Invitation";
 import { ListDetail } from "@screens/ListDetail/ListDetail";
 import { ListsHome } from "@screens/ListsHome/ListsHome";
+import { PasteList } from "@screens/PasteList/PasteList";
 import { ProductDetail } from "@screens/ProductDetail/ProductDetail";
 import { Scanner } from "@screens/Scanner/Scanner";
+import { Settings } from "@screens/Settings/Settings";
+import { ShoppingMode } from "@screens/ShoppingMode/ShoppingMode";
 import { Stores } from "@screens/Stores/Stores";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -24,6 +28,7 @@ const linkingConfig: LinkingOptions<RootStackParamList>["config"] = {
     ListsHome: "",
     ListDetail: "lists/:listId",
     Stores: "stores",
+    Settings: "settings",
     Invitation: "i/:code",
   },
 };
@@ -52,6 +57,10 @@ export function RootNavigator(): ReactElement {
         />
         <Stack.Screen name="ProductDetail" component={ProductDetail} />
         <Stack.Screen name="Stores" component={Stores} />
+        <Stack.Screen name="BuyAgain" component={BuyAgain} />
+        <Stack.Screen name="PasteList" component={PasteList} />
+        <Stack.Screen name="Settings" component={Settings} />
+        <Stack.Screen name="ShoppingMode" component={ShoppingMode} />
         <Stack.Screen
           name="Invitation"
           component={Invitation}

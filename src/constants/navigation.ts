@@ -6,6 +6,11 @@ export type RootStackParamList = {
   Scanner: { listId: string; storeId?: string };
   ProductDetail: { barcode: string };
   Stores: undefined;
+  Settings: undefined;
+  BuyAgain: { listId: string };
+  PasteList: { listId: string };
+  /** An omitted `storeId` shops the "No store" group. */
+  ShoppingMode: { listId: string; storeId?: string };
   Invitation: { code: string };
 };
 

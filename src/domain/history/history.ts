@@ -15,6 +15,25 @@ export type ItemUse = {
   barcode?: string;
 };
 
+export const EMPTY_HISTORY: History = {
+  entries: [],
+  forgottenEntries: [],
+  clearedAt: 0,
+};
+
+/** Returns a version that beats `replacedEntry` and the last clearing, whatever the clock says. */
+export function createEntryVersion(
+  history: History,
+  replacedEntry: { version: string } | undefined,
+  context: EditContext,
+): string {
+  const now = Math.max(context.now, history.clearedAt + 1);
+  return createVersion(
+    { ...context, now },
+    replacedEntry ? [replacedEntry.version] : [],
+  );
+}
+
 export function findHistoryEntry(
   history: History,
   name: string,
@@ -40,8 +59,12 @@ export function recordItemUse(
   if (isNamedByBarcode(use)) return history;
 
   const previous = findHistoryEntry(history, use.name);
+  const nameKey = getNameKey(use.name);
+  const forgottenEntry = history.forgottenEntries.find(
+    (other) => other.nameKey === nameKey,
+  );
   const entry: HistoryEntry = {
-    nameKey: getNameKey(use.name),
+    nameKey,
     displayName: use.name,
     lastStoreName:
       use.storeName === undefined
@@ -53,11 +76,16 @@ export function recordItemUse(
     useCount: (previous?.useCount ?? 0) + 1,
     lastUsedAt: context.now,
     barcode: use.barcode ?? previous?.barcode ?? null,
-    version: createVersion(context, previous ? [previous.version] : []),
+    walkingRank: previous?.walkingRank ?? null,
+    lastPurchase: previous?.lastPurchase ?? null,
+    version: createEntryVersion(history, previous ?? forgottenEntry, context),
   };
   const otherEntries = history.entries.filter((other) => other !== previous);
   return {
     ...history,
     entries: [entry, ...otherEntries].slice(0, MAX_HISTORY_ENTRY_COUNT),
+    forgottenEntries: history.forgottenEntries.filter(
+      (other) => other !== forgottenEntry,
+    ),
   };
 }

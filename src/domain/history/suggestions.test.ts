@@ -1,7 +1,7 @@
 import { MAX_HISTORY_ENTRY_COUNT } from "@constants/limits";
 import { buildContext } from "@test/builders";
 
-import { recordItemUse } from "./history";
+import { EMPTY_HISTORY, recordItemUse } from "./history";
 import { buildSuggestionIndex, findSuggestions } from "./suggestions";
 import type { History } from "./types";
 
@@ -9,7 +9,7 @@ function suggestNames(usedNames: string[], query: string) {
   const history = usedNames.reduce<History>(
     (current, name, index) =>
       recordItemUse(current, { name }, buildContext(index)),
-    { entries: [] },
+    EMPTY_HISTORY,
   );
   return findSuggestions(buildSuggestionIndex(history), query).map(
     (entry) => entry.displayName,

@@ -1,14 +1,13 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import { EMPTY_HISTORY } from "@domain/history/history";
 import type { History } from "@domain/history/types";
 
 import { storageLoaded } from "../storageStatus/storageStatusSlice";
 
-const initialState: History = { entries: [] };
-
 export const historySlice = createSlice({
   name: "history",
-  initialState,
+  initialState: EMPTY_HISTORY,
   reducers: {
     historyChanged: (_, { payload }: PayloadAction<History>) => payload,
   },

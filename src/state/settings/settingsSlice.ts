@@ -5,12 +5,21 @@ import type { Settings } from "@domain/settings";
 import { listDeleted } from "../lists/listsSlice";
 import { storageLoaded } from "../storageStatus/storageStatusSlice";
 
-const initialState: Settings = { recentListIds: [] };
+const initialState: Settings = {
+  recentListIds: [],
+  appearance: "automatic",
+  widgetListId: null,
+  alertAllergens: [],
+  activeTrip: null,
+};
 
 export const settingsSlice = createSlice({
   name: "settings",
   initialState,
   reducers: {
+    settingsChanged(state, { payload }: PayloadAction<Partial<Settings>>) {
+      Object.assign(state, payload);
+    },
     listOpened(state, { payload: listId }: PayloadAction<string>) {
       state.recentListIds = [
         listId,
@@ -28,4 +37,4 @@ export const settingsSlice = createSlice({
       }),
 });
 
-export const { listOpened } = settingsSlice.actions;
+export const { listOpened, settingsChanged } = settingsSlice.actions;

@@ -14,9 +14,17 @@ const historyEntrySchema = z.object({
   useCount: z.number(),
   lastUsedAt: z.number(),
   barcode: z.string().nullable(),
+  walkingRank: z.number().nullable(),
+  lastPurchase: z
+    .object({ listId: z.string(), checkedAt: z.number() })
+    .nullable(),
   version: versionSchema,
 });
 
 export const historySchema: z.ZodType<History> = z.object({
   entries: z.array(historyEntrySchema),
+  forgottenEntries: z.array(
+    historyEntrySchema.pick({ nameKey: true, version: true }),
+  ),
+  clearedAt: z.number(),
 });
