@@ -30,12 +30,15 @@ const BAR_SPACING = 10;
 type AddBarProps = {
   listId: string;
   autoFocus: boolean;
+  /** The store whose chip starts selected. */
+  initialStoreId?: string | null;
   onItemAdded: (item: Item) => void;
 };
 
 export function AddBar({
   listId,
   autoFocus,
+  initialStoreId = null,
   onItemAdded,
 }: AddBarProps): ReactElement {
   const styles = useStyles(themedStyles);
@@ -43,7 +46,7 @@ export function AddBar({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const inputRef = useRef<TextInput>(null);
-  const storeSelection = useStoreSelection(listId, null);
+  const storeSelection = useStoreSelection(listId, initialStoreId);
   const { text, getLatestText, handleChangeText, clearText } = useRapidEntry();
   const [isFocused, setIsFocused] = useState(false);
   const [error, setError] = useState<string>();

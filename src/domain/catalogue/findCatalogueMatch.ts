@@ -1,5 +1,4 @@
-import { MAX_HISTORY_ENTRY_COUNT } from "@constants/limits";
-
+import { memoizeByName } from "../text/memoizeByName";
 import { CATALOGUE, getAllNames } from "./catalogue";
 import {
   AISLES_BY_MODIFIER,
@@ -56,16 +55,7 @@ function matchWords(words: string[]): CatalogueMatch | undefined {
   return matchWords(words.slice(0, -1));
 }
 
-const matchCache = new Map<string, CatalogueMatch | undefined>();
-
 /** Returns the aisle of the item `name`, and an emoji only when it is certain to fit. */
-export function findCatalogueMatch(name: string): CatalogueMatch | undefined {
-  if (!matchCache.has(name)) {
-    if (matchCache.size >= MAX_HISTORY_ENTRY_COUNT) matchCache.clear();
-    matchCache.set(
-      name,
-      matchWords(splitWords(name.replace(TRAILING_PHRASE, ""))),
-    );
-  }
-  return matchCache.get(name);
-}
+export const findCatalogueMatch = memoizeByName((name) =>
+  matchWords(splitWords(name.replace(TRAILING_PHRASE, ""))),
+);

@@ -15,6 +15,8 @@ export type ItemUse = {
   barcode?: string;
 };
 
+type EntryFields = Omit<HistoryEntry, "version">;
+
 export const EMPTY_HISTORY: History = {
   entries: [],
   forgottenEntries: [],
@@ -50,21 +52,88 @@ export function findHistoryEntryByBarcode(
   return history.entries.find((entry) => entry.barcode === barcode);
 }
 
-/** An item that is still named by its barcode is not recorded: it would be a useless suggestion. */
-export function recordItemUse(
+function indexByNameKey<Entry extends { nameKey: string }>(
+  entries: Entry[],
+  nameKeys: string[],
+): Map<string, Entry> {
+  const nameKeySet = new Set(nameKeys);
+  return new Map(
+    entries
+      .filter((entry) => nameKeySet.has(entry.nameKey))
+      .map((entry) => [entry.nameKey, entry]),
+  );
+}
+
+/** Returns the entries of `names`, by name key. */
+export function findHistoryEntries(
   history: History,
-  use: ItemUse,
+  names: string[],
+): Map<string, HistoryEntry> {
+  return indexByNameKey(history.entries, names.map(getNameKey));
+}
+
+/** Inserts or replaces `entries`, whose name keys must be distinct, under new versions. */
+export function saveEntries(
+  history: History,
+  entries: EntryFields[],
   context: EditContext,
 ): History {
-  if (isNamedByBarcode(use)) return history;
+  if (entries.length === 0) return history;
 
-  const previous = findHistoryEntry(history, use.name);
-  const nameKey = getNameKey(use.name);
-  const forgottenEntry = history.forgottenEntries.find(
-    (other) => other.nameKey === nameKey,
+  const replacedEntries = indexByNameKey(
+    [...history.forgottenEntries, ...history.entries],
+    entries.map((entry) => entry.nameKey),
   );
-  const entry: HistoryEntry = {
+  const isKept = (entry: { nameKey: string }): boolean =>
+    !replacedEntries.has(entry.nameKey);
+  const savedEntries = entries.map((entry) => ({
+    ...entry,
+    version: createEntryVersion(
+      history,
+      replacedEntries.get(entry.nameKey),
+      context,
+    ),
+  }));
+  return {
+    ...history,
+    entries: [...savedEntries, ...history.entries.filter(isKept)]
+      .sort((first, second) => second.lastUsedAt - first.lastUsedAt)
+      .slice(0, MAX_HISTORY_ENTRY_COUNT),
+    forgottenEntries: history.forgottenEntries.filter(isKept),
+  };
+}
+
+export function forgetEntries(
+  history: History,
+  nameKeys: string[],
+  context: EditContext,
+): History {
+  const removedEntries = indexByNameKey(history.entries, nameKeys);
+  if (removedEntries.size === 0) return history;
+
+  const forgottenEntries = Array.from(removedEntries, ([nameKey, entry]) => ({
     nameKey,
+    version: createEntryVersion(history, entry, context),
+  }));
+  return {
+    ...history,
+    entries: history.entries.filter(
+      (entry) => !removedEntries.has(entry.nameKey),
+    ),
+    forgottenEntries: [...forgottenEntries, ...history.forgottenEntries].slice(
+      0,
+      MAX_HISTORY_ENTRY_COUNT,
+    ),
+  };
+}
+
+function applyItemUse(
+  previous: EntryFields | undefined,
+  use: ItemUse,
+  usedAt: number,
+): EntryFields {
+  return {
+    nameKey: getNameKey(use.name),
     displayName: use.name,
     lastStoreName:
       use.storeName === undefined
@@ -74,18 +143,37 @@ export function recordItemUse(
       use.amount?.quantity ?? previous?.lastQuantity ?? DEFAULT_AMOUNT.quantity,
     lastUnit: use.amount?.unit ?? previous?.lastUnit ?? DEFAULT_AMOUNT.unit,
     useCount: (previous?.useCount ?? 0) + 1,
-    lastUsedAt: context.now,
+    lastUsedAt: usedAt,
     barcode: use.barcode ?? previous?.barcode ?? null,
     walkingRank: previous?.walkingRank ?? null,
     lastPurchase: previous?.lastPurchase ?? null,
-    version: createEntryVersion(history, previous ?? forgottenEntry, context),
   };
-  const otherEntries = history.entries.filter((other) => other !== previous);
-  return {
-    ...history,
-    entries: [entry, ...otherEntries].slice(0, MAX_HISTORY_ENTRY_COUNT),
-    forgottenEntries: history.forgottenEntries.filter(
-      (other) => other !== forgottenEntry,
-    ),
-  };
+}
+
+/** An item that is still named by its barcode is not recorded: it would be a useless suggestion. */
+export function recordItemUses(
+  history: History,
+  uses: ItemUse[],
+  context: EditContext,
+): History {
+  const namedUses = uses.filter((use) => !isNamedByBarcode(use));
+  const storedEntries = findHistoryEntries(
+    history,
+    namedUses.map((use) => use.name),
+  );
+  const entries = new Map<string, EntryFields>();
+  for (const use of namedUses) {
+    const nameKey = getNameKey(use.name);
+    const previous = entries.get(nameKey) ?? storedEntries.get(nameKey);
+    entries.set(nameKey, applyItemUse(previous, use, context.now));
+  }
+  return saveEntries(history, [...entries.values()].reverse(), context);
+}
+
+export function recordItemUse(
+  history: History,
+  use: ItemUse,
+  context: EditContext,
+): History {
+  return recordItemUses(history, [use], context);
 }

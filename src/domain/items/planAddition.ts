@@ -1,28 +1,15 @@
 import { MAX_ITEM_COUNT } from "@constants/limits";
 
 import { isNamedByBarcode } from "../barcodes/parseBarcode";
-import type { ShoppingList } from "../lists/types";
 import { addAmounts } from "../quantity/arithmetic";
-import { compareBySortIndex, getNextSortIndex } from "../records/sortOrder";
-import { createTombstone } from "../records/tombstone";
-import type { EditContext, Tombstone } from "../records/types";
-import { createFailure, createSuccess, type Result } from "../result";
+import type { EditContext } from "../records/types";
 import { findStoreById, type StoreIndex } from "../stores/storeIndex";
 import { formatCount } from "../text/formatCount";
 import { getNameKey } from "../text/normalizeText";
-import { createItem, editItem } from "./item";
+import { editItem } from "./item";
 import type { Item, ItemDraft } from "./types";
 
 export const LIST_FULL_MESSAGE = `A list holds up to ${formatCount(MAX_ITEM_COUNT, "item")}. Clear done items or start another list.`;
-
-export type Addition = {
-  /** The new item, or the open duplicate after the merge. */
-  item: Item;
-  /** The open duplicate before the merge. Undefined when `item` is new. */
-  itemBeforeMerge?: Item;
-  /** The done items of the same name that `item` replaces. */
-  tombstones: Tombstone[];
-};
 
 /**
  * Adds the amount of `draft` to `item`, which keeps its name, note, store and product
@@ -49,7 +36,7 @@ export function mergeDuplicate(
   );
 }
 
-function inheritDetails(draft: ItemDraft, doneItem: Item): ItemDraft {
+export function inheritDetails(draft: ItemDraft, doneItem: Item): ItemDraft {
   const { barcode, productId } = draft.barcode === null ? doneItem : draft;
   const name = isNamedByBarcode(doneItem) ? draft.name : doneItem.name;
   return {
@@ -71,39 +58,4 @@ export function isDuplicate(
     item.barcode === draft.barcode &&
     (isNamedByBarcode(item) || isNamedByBarcode(draft))
   );
-}
-
-/** Decides whether `draft` merges into an open item, replaces a done one or gets a new row. */
-export function planAddition(
-  list: ShoppingList,
-  draft: ItemDraft,
-  storeIndex: StoreIndex,
-  context: EditContext,
-): Result<Addition> {
-  const items = Object.values(list.items.records);
-  const duplicates = items
-    .filter((item) => isDuplicate(item, draft))
-    .sort(compareBySortIndex);
-
-  for (const openItem of duplicates.filter((item) => !item.checked)) {
-    const item = mergeDuplicate(openItem, draft, storeIndex, context);
-    if (item)
-      return createSuccess({ item, itemBeforeMerge: openItem, tombstones: [] });
-  }
-
-  const doneItems = duplicates.filter((item) => item.checked);
-  if (doneItems.length === 0 && items.length >= MAX_ITEM_COUNT) {
-    return createFailure(LIST_FULL_MESSAGE);
-  }
-
-  const fields = {
-    ...doneItems.reduce(inheritDetails, draft),
-    checked: false,
-    checkedAt: null,
-    sortIndex: getNextSortIndex(items),
-  };
-  return createSuccess({
-    item: createItem(list.header.id, fields, context),
-    tombstones: doneItems.map((item) => createTombstone(item.id, context)),
-  });
 }

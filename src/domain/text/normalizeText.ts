@@ -1,3 +1,5 @@
+import { memoizeByName } from "./memoizeByName";
+
 // Soft hyphen, zero-width space, direction marks, word joiner and byte order mark.
 // The zero-width joiner and non-joiner stay: emoji and Persian depend on them.
 const INVISIBLE_CHARACTERS =
@@ -16,10 +18,10 @@ export function normalizeText(text: string): string {
 }
 
 /** Names with equal keys are duplicates. Accents count: "pâté" is not "pâte". */
-export function getNameKey(name: string): string {
+export const getNameKey = memoizeByName((name) =>
   // iOS keyboards type the typographic apostrophe, Android keyboards the ASCII one.
-  return normalizeText(name).toLowerCase().replaceAll("’", "'");
-}
+  normalizeText(name).toLowerCase().replaceAll("’", "'"),
+);
 
 export function countCodePoints(text: string): number {
   return Array.from(text).length;

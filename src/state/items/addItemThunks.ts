@@ -1,41 +1,34 @@
 import { getLocales } from "expo-localization";
 
 import { findHistoryEntry } from "@domain/history/history";
-import { createItemDraft, getItemFields } from "@domain/items/item";
-import { planAddition } from "@domain/items/planAddition";
-import type { Item, ItemDraft } from "@domain/items/types";
+import type { Additions } from "@domain/items/planAdditions";
+import type { Item } from "@domain/items/types";
 import { formatAmount } from "@domain/quantity/formatAmount";
-import { pickChangedFields } from "@domain/records/editRecord";
-import { createFailure, createSuccess, type Result } from "@domain/result";
+import { createSuccess, type Result } from "@domain/result";
 import { findStoreByName } from "@domain/stores/store";
-import { findStoreById } from "@domain/stores/storeIndex";
-import { parseItemName } from "@domain/text/parseText";
 
-import { createEditContext } from "../editContext";
-import { addToHistory } from "../history/historyThunks";
-import { selectList } from "../lists/listSelectors";
-import { commitListChanges, LIST_DELETED_MESSAGE } from "../lists/listThunks";
 import { selectIsProductRejected } from "../products/productSelectors";
 import { productRejectionChanged } from "../products/productsSlice";
 import type { AppThunk } from "../reduxStore";
 import { selectStoreIndex } from "../stores/storeSelectors";
 import { showUndoToast } from "../toast/toastSlice";
+import {
+  commitAdditions,
+  createUnmergeCommand,
+  type ItemInput,
+} from "./addItemsThunk";
 import { updateItem } from "./editItemThunks";
 
-/** An omitted `quantity` or `storeId` gives the item the default and leaves the remembered value in history. */
-export type ItemInput = Partial<ItemDraft> & { name: string };
-
-function showMergeToast(item: Item, itemBeforeMerge: Item): AppThunk {
+function showMergeToast(merge: Additions["merges"][number]): AppThunk {
   return (dispatch) => {
+    const { item } = merge;
     const amountText =
       formatAmount(item, getLocales()[0].decimalSeparator ?? ".") || "1";
     dispatch(
-      showUndoToast(`${item.name} was on the list. Now ${amountText}.`, {
-        type: "updateItem",
-        listId: item.listId,
-        item,
-        fields: pickChangedFields(item, getItemFields(itemBeforeMerge)),
-      }),
+      showUndoToast(
+        `${item.name} was on the list. Now ${amountText}.`,
+        createUnmergeCommand(merge),
+      ),
     );
   };
 }
@@ -45,35 +38,14 @@ export function addItem(
   listId: string,
   input: ItemInput,
 ): AppThunk<Result<Item>> {
-  return (dispatch, getState) => {
-    const list = selectList(getState(), listId);
-    if (!list) return createFailure(LIST_DELETED_MESSAGE);
-    const name = parseItemName(input.name);
-    if (!name.ok) return name;
+  return (dispatch) => {
+    const additions = dispatch(commitAdditions(listId, [input]));
+    if (!additions.ok) return additions;
 
-    const storeIndex = selectStoreIndex(getState(), listId);
-    const draft = createItemDraft({ ...input, name: name.value });
-    const addition = planAddition(
-      list,
-      draft,
-      storeIndex,
-      dispatch(createEditContext()),
-    );
-    if (!addition.ok) return addition;
-
-    const { item, itemBeforeMerge, tombstones } = addition.value;
-    dispatch(commitListChanges(listId, { items: [...tombstones, item] }));
-    if (itemBeforeMerge) dispatch(showMergeToast(item, itemBeforeMerge));
-
-    const storeName = findStoreById(storeIndex, item.storeId)?.name ?? null;
-    dispatch(
-      addToHistory({
-        name: item.name,
-        amount: input.quantity === undefined ? undefined : draft,
-        storeName: input.storeId === undefined ? undefined : storeName,
-        barcode: draft.barcode ?? undefined,
-      }),
-    );
+    const [merge] = additions.value.merges;
+    if (merge) dispatch(showMergeToast(merge));
+    const item = merge?.item ?? additions.value.createdItems[0];
+    if (!item) throw new Error(`Adding "${input.name}" produced no item`);
     return createSuccess(item);
   };
 }

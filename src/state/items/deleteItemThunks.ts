@@ -15,15 +15,21 @@ import { commitListChanges } from "../lists/listThunks";
 import type { AppThunk } from "../reduxStore";
 import { showUndoToast, toastShown } from "../toast/toastSlice";
 
-function deleteItems(
+export function commitDeletions(listId: string, items: Item[]): AppThunk {
+  return (dispatch) => {
+    const context = dispatch(createEditContext());
+    const tombstones = items.map((item) => createTombstone(item.id, context));
+    dispatch(commitListChanges(listId, { items: tombstones }));
+  };
+}
+
+export function deleteItems(
   listId: string,
   items: Item[],
   toastMessage: string,
 ): AppThunk {
   return (dispatch) => {
-    const context = dispatch(createEditContext());
-    const tombstones = items.map((item) => createTombstone(item.id, context));
-    dispatch(commitListChanges(listId, { items: tombstones }));
+    dispatch(commitDeletions(listId, items));
     dispatch(
       showUndoToast(toastMessage, { type: "restoreItems", listId, items }),
     );
@@ -57,6 +63,7 @@ export function clearDoneItems(listId: string): AppThunk {
 /** Recreates `deletedItems` under new ids, because a tombstone beats every version of its record. */
 export function restoreItems(listId: string, deletedItems: Item[]): AppThunk {
   return (dispatch, getState) => {
+    if (deletedItems.length === 0) return;
     if (
       selectItems(getState(), listId).length + deletedItems.length >
       MAX_ITEM_COUNT

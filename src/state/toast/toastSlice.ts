@@ -1,5 +1,6 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
 
+import type { HistorySnapshot } from "@domain/history/historySnapshot";
 import type { Item, ItemFields } from "@domain/items/types";
 import type { ShoppingList } from "@domain/lists/types";
 
@@ -8,12 +9,19 @@ import { listChanged, listDeleted, listRemoved } from "../lists/listsSlice";
 /** `fields` undo the action that produced `item`. */
 type ItemUpdate = { item: Item; fields: Partial<ItemFields> };
 
-/** What a toast's button does, as serialisable data. */
-export type ToastCommand = { listId: string } & (
+type ListCommand = { listId: string } & (
   | ({ type: "updateItem" } & ItemUpdate)
   | { type: "restoreItems"; items: Item[] }
+  | { type: "deleteItems"; items: Item[] }
   | ({ type: "splitItem"; items: Item[] } & ItemUpdate)
 );
+
+/** What a toast's button does, as serialisable data. */
+export type ToastCommand =
+  | ListCommand
+  | { type: "deleteStores"; storeIds: string[] }
+  | { type: "restoreHistory"; snapshot: HistorySnapshot }
+  | { type: "sequence"; commands: ToastCommand[] };
 
 export type ToastContent = {
   message: string;
@@ -24,13 +32,29 @@ type ToastState = { current: ToastContent | null; next: ToastContent | null };
 
 const initialState: ToastState = { current: null, next: null };
 
+/** Returns the parts of `command` that change the list `listId`. */
+function findListCommands(
+  command: ToastCommand | undefined,
+  listId: string,
+): ListCommand[] {
+  if (command?.type === "sequence")
+    return command.commands.flatMap((step) => findListCommands(step, listId));
+  return command && "listId" in command && command.listId === listId
+    ? [command]
+    : [];
+}
+
 function dismissToastOfList(state: ToastState, listId: string): void {
-  if (state.current?.action?.command.listId === listId)
+  if (findListCommands(state.current?.action?.command, listId).length > 0)
     Object.assign(state, initialState);
 }
 
-/** An undo is outdated once a later edit has changed a field that it would overwrite. */
-function isOutdated(command: ToastCommand, list: ShoppingList): boolean {
+/** An undo is outdated once a later edit has changed a field or an item that it would overwrite or delete. */
+function isOutdated(command: ListCommand, list: ShoppingList): boolean {
+  if (command.type === "deleteItems")
+    return command.items.some(
+      ({ id, updatedAt }) => list.items.records[id]?.updatedAt !== updatedAt,
+    );
   if (!("fields" in command)) return false;
   const currentVersions = list.items.records[command.item.id]?.fieldVersions;
   const fieldNames = Object.keys(command.fields) as (keyof ItemFields)[];
@@ -62,8 +86,15 @@ export const toastSlice = createSlice({
         dismissToastOfList(state, listId),
       )
       .addCase(listChanged, (state, { payload: list }) => {
-        const command = state.current?.action?.command;
-        if (list.isLeaving || (command && isOutdated(command, list)))
+        // `original` avoids creating a draft for each item of a large command.
+        const commands = findListCommands(
+          original(state)?.current?.action?.command,
+          list.header.id,
+        );
+        if (
+          list.isLeaving ||
+          commands.some((command) => isOutdated(command, list))
+        )
           dismissToastOfList(state, list.header.id);
       }),
 });

@@ -1,0 +1,115 @@
+import { createHistorySnapshot } from "@domain/history/historySnapshot";
+import { createItemDraft, getItemFields } from "@domain/items/item";
+import { type Additions, planAdditions } from "@domain/items/planAdditions";
+import type { Item, ItemDraft } from "@domain/items/types";
+import { pickChangedFields } from "@domain/records/editRecord";
+import { createTombstone } from "@domain/records/tombstone";
+import { createFailure, createSuccess, type Result } from "@domain/result";
+import { findStoreById } from "@domain/stores/storeIndex";
+import { formatCount } from "@domain/text/formatCount";
+import { parseItemName } from "@domain/text/parseText";
+
+import { createEditContext } from "../editContext";
+import { addToHistory } from "../history/historyThunks";
+import { selectList } from "../lists/listSelectors";
+import { commitListChanges, LIST_DELETED_MESSAGE } from "../lists/listThunks";
+import type { AppThunk } from "../reduxStore";
+import { selectStoreIndex } from "../stores/storeSelectors";
+import { showUndoToast, type ToastCommand } from "../toast/toastSlice";
+
+/** An omitted `quantity` or `storeId` gives the item the default and leaves the remembered value in history. */
+export type ItemInput = Partial<ItemDraft> & {
+  name: string;
+  checked?: boolean;
+};
+
+/** Adds all of `inputs`, or none, in one list change and one history change. Shows no toast. */
+export function commitAdditions(
+  listId: string,
+  inputs: ItemInput[],
+): AppThunk<Result<Additions>> {
+  return (dispatch, getState) => {
+    const list = selectList(getState(), listId);
+    if (!list) return createFailure(LIST_DELETED_MESSAGE);
+    const drafts = [];
+    for (const input of inputs) {
+      const name = parseItemName(input.name);
+      if (!name.ok) return name;
+      const draft = createItemDraft({ ...input, name: name.value });
+      drafts.push({ ...draft, checked: input.checked ?? false });
+    }
+
+    const storeIndex = selectStoreIndex(getState(), listId);
+    const context = dispatch(createEditContext());
+    const additions = planAdditions(list, drafts, storeIndex, context);
+    if (!additions.ok) return additions;
+
+    const { resultItems, createdItems, merges, replacedItems } =
+      additions.value;
+    const items = [
+      ...replacedItems.map((item) => createTombstone(item.id, context)),
+      ...merges.map((merge) => merge.item),
+      ...createdItems,
+    ];
+    dispatch(commitListChanges(listId, { items }));
+
+    const uses = inputs.map((input, index) => {
+      const draft = createItemDraft(input);
+      const { name, storeId } = resultItems[index] ?? draft;
+      const storeName = findStoreById(storeIndex, storeId)?.name ?? null;
+      return {
+        name,
+        amount: input.quantity === undefined ? undefined : draft,
+        storeName: input.storeId === undefined ? undefined : storeName,
+        barcode: draft.barcode ?? undefined,
+      };
+    });
+    dispatch(addToHistory(...uses));
+    return additions;
+  };
+}
+
+export function createUnmergeCommand({
+  item,
+  itemBeforeMerge,
+}: Additions["merges"][number]): ToastCommand {
+  const fields = pickChangedFields(item, getItemFields(itemBeforeMerge));
+  return { type: "updateItem", listId: item.listId, item, fields };
+}
+
+/**
+ * Adds all of `inputs`, or none, and returns the new and the merged items. The toast's
+ * Undo reverts the list and the history, and deletes the stores of `createdStoreIds`.
+ */
+export function addItems(
+  listId: string,
+  inputs: ItemInput[],
+  createdStoreIds: string[] = [],
+): AppThunk<Result<Item[]>> {
+  return (dispatch, getState) => {
+    if (inputs.length === 0) return createSuccess([]);
+    const { history } = getState();
+    const additions = dispatch(commitAdditions(listId, inputs));
+    if (!additions.ok) return additions;
+
+    const { createdItems, merges, replacedItems } = additions.value;
+    const items = [...createdItems, ...merges.map((merge) => merge.item)];
+    const snapshot = createHistorySnapshot(
+      history,
+      items.map((item) => item.name),
+    );
+    dispatch(
+      showUndoToast(`${formatCount(items.length, "item")} added`, {
+        type: "sequence",
+        commands: [
+          { type: "deleteItems", listId, items: createdItems },
+          ...merges.map(createUnmergeCommand),
+          { type: "restoreItems", listId, items: replacedItems },
+          { type: "restoreHistory", snapshot },
+          { type: "deleteStores", storeIds: createdStoreIds },
+        ],
+      }),
+    );
+    return createSuccess(items);
+  };
+}
