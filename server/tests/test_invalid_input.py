@@ -1,9 +1,18 @@
 import json
+from datetime import timedelta
 
 import pytest
 
 from app.models.ids import generate_id
-from dev.records import build_batch, build_header, build_item, build_list_store, build_tombstone
+from dev.records import (
+    BASE_TIME,
+    build_batch,
+    build_header,
+    build_item,
+    build_list_store,
+    build_tombstone,
+    edit_record,
+)
 from tests.support.api import get_error
 
 
@@ -68,6 +77,39 @@ def test_malformed_version_is_refused(owner, list_id, version):
     item["fieldVersions"]["note"] = version
 
     assert_names_field(owner.put_item(item), "fieldVersions.note")
+
+
+def rename_at_max_time(record):
+    return edit_record(record, 9_999_999_999_999 - BASE_TIME, name="Tea")
+
+
+def test_item_version_with_no_successor_is_refused(owner, list_id):
+    item = rename_at_max_time(build_item(list_id))
+
+    assert_names_field(owner.put_item(item), "body.fieldVersions.name")
+
+
+@pytest.mark.parametrize(
+    ("key", "build_record"), [("items", build_item), ("listStores", build_list_store)]
+)
+def test_batch_version_with_no_successor_is_refused(owner, list_id, key, build_record):
+    response = owner.upload_batch(list_id, **{key: [rename_at_max_time(build_record(list_id))]})
+
+    assert_names_field(response, f"{key}.0.fieldVersions.name")
+
+
+def test_header_version_with_no_successor_is_refused(owner, list_id):
+    header = rename_at_max_time(build_header(list_id))
+
+    assert_names_field(owner.upload_batch(list_id, header=header), "header.fieldVersions.name")
+    assert_names_field(owner.share_list(list_id, **header), "header.fieldVersions.name")
+
+
+def test_version_from_a_clock_decades_ahead_is_accepted(owner, list_id):
+    offset_ms = timedelta(days=365 * 50) // timedelta(milliseconds=1)
+    item = edit_record(build_item(list_id), offset_ms, name="Tea")
+
+    assert owner.put_item(item).status_code == 200
 
 
 def test_missing_version_is_refused(owner, list_id):

@@ -22,3 +22,5 @@ ACCESS_TOKEN_LIFETIME = timedelta(hours=1)
 REFRESH_TOKEN_LIFETIME = timedelta(days=365)
 NONCE_LIFETIME = timedelta(minutes=10)
 INVITATION_LIFETIME = timedelta(days=7)
+# Far beyond any phone's clock error, and far below the greatest 13-digit time (the year 2286).
+MAX_CLOCK_SKEW_YEARS = 100

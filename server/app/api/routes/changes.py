@@ -4,7 +4,12 @@ from fastapi import APIRouter, Path
 
 from app.api.dependencies import CallerId, Database, ListId
 from app.api.error_responses import declare_errors
-from app.api.validation import check_batch_list_id, check_path_id
+from app.api.validation import (
+    check_batch_list_id,
+    check_batch_version_times,
+    check_path_id,
+    check_version_times,
+)
 from app.core.errors import ErrorCode
 from app.schemas.changes import ChangeBatch, ChangesPage
 from app.schemas.common import ACKNOWLEDGEMENT, Acknowledgement, Id
@@ -26,6 +31,7 @@ async def put_item(
 ) -> Acknowledgement:
     """Merge one item into the list that its `listId` names. Idempotent."""
     check_path_id("id", item.id, item_id)
+    check_version_times("fieldVersions", item.field_versions)
     batch = ChangeBatch(
         header=None, items=[item], list_stores=[], item_tombstones=[], list_store_tombstones=[]
     )
@@ -50,5 +56,6 @@ async def upload_changes(
 ) -> Acknowledgement:
     """Merge a batch into the list in one transaction. Idempotent."""
     check_batch_list_id(batch, list_id)
+    check_batch_version_times(batch)
     await uploads.apply_changes(database, list_id, caller_id, batch)
     return ACKNOWLEDGEMENT

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Path
 
 from app.api.dependencies import CallerId, Database, ListId, PublicUrl
 from app.api.error_responses import declare_errors
-from app.api.validation import check_path_id
+from app.api.validation import check_path_id, check_version_times
 from app.core.errors import ErrorCode
 from app.schemas.common import ACKNOWLEDGEMENT, Acknowledgement, Id
 from app.schemas.sharing import InvitationLink, ListSummaries, ShareRequest
@@ -37,6 +37,7 @@ async def share_list(
 ) -> InvitationLink:
     """Return a new invitation link. Earlier links stay valid. Owner only."""
     check_path_id("header.id", body.header.id, list_id)
+    check_version_times("header.fieldVersions", body.header.field_versions)
     return await sharing.share_list(database, caller_id, body, public_url)
 
 
