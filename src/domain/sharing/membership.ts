@@ -1,4 +1,5 @@
 import { createEmptyList, UNSHARED_STATE } from "../lists/list";
+import { listPendingEntries } from "../lists/outbox";
 import type { ListHeader, ShoppingList } from "../lists/types";
 import { createRecord } from "../records/editRecord";
 import type { EditContext, SyncedRecord } from "../records/types";
@@ -9,6 +10,16 @@ export function findParticipant(
   userId: string,
 ): Participant | undefined {
   return participants.find((participant) => participant.userId === userId);
+}
+
+export function omitParticipant(
+  list: ShoppingList,
+  userId: string,
+): ShoppingList {
+  const participants = list.participants.filter(
+    (participant) => participant.userId !== userId,
+  );
+  return { ...list, participants };
 }
 
 /** Returns `sharedHeader` with the `sortIndex` of `localHeader`. */
@@ -45,4 +56,9 @@ export function clearSharingState(list: ShoppingList): ShoppingList {
 /** Whether `list` is a participant's copy of a list to which they no longer have access. */
 export function isAccessRevoked(list: ShoppingList): boolean {
   return list.role === "participant" && !list.isShared;
+}
+
+/** Whether the server has yet to learn of an edit to `list`, or that the user left it. */
+export function hasUnsentChanges(list: ShoppingList): boolean {
+  return list.isLeaving || listPendingEntries(list.outbox).length > 0;
 }

@@ -1,6 +1,8 @@
+import { BackendError } from "@api/backend/BackendError";
 import { createFailure, createSuccess, type Result } from "@domain/result";
 import { parseDisplayName } from "@domain/text/parseText";
 import { applySharingEnd } from "@state/sharing/serverAnswerThunks";
+import { selectIsSignedOut } from "@state/sharing/sharingSlice";
 
 import { runCommand } from "./runCommand";
 import type { SyncContext } from "./sessionClient";
@@ -19,7 +21,7 @@ export type AccountCommands = {
 };
 
 export function createAccountCommands(
-  { client, dispatch, getState, services }: SyncContext,
+  { client, dispatch, getState, services, storage }: SyncContext,
   scheduler: SyncScheduler,
 ): AccountCommands {
   return {
@@ -72,8 +74,16 @@ export function createAccountCommands(
 
     deleteAccount: () =>
       runCommand(async () => {
-        // The server erases the owned lists, so the partners' last edits are fetched first.
-        await scheduler.syncAllLists();
+        // The server erases the owned lists, so the partners' last edits are fetched and saved first.
+        if (!(await scheduler.syncAllLists())) {
+          throw new BackendError(
+            selectIsSignedOut(getState())
+              ? "invalid_refresh_token"
+              : "unreachable",
+            "The sync before the account's deletion failed",
+          );
+        }
+        await storage.waitUntilSaved();
         await client.sendRequest((backend, token) =>
           backend.deleteAccount(token),
         );

@@ -1,12 +1,13 @@
 import { hasErrorCode } from "@api/backend/BackendError";
 import { createFailure, createSuccess, type Result } from "@domain/result";
 import { getSharedHeader } from "@domain/sharing/buildChangeBatch";
+import { omitParticipant } from "@domain/sharing/membership";
 import { selectList } from "@state/lists/listSelectors";
-import { LIST_DELETED_MESSAGE } from "@state/lists/listThunks";
+import { LIST_DELETED_MESSAGE, transformList } from "@state/lists/listThunks";
 import { applyMembership } from "@state/sharing/serverAnswerThunks";
 import { getListKey } from "@storage/keys";
 
-import { runCommand } from "./runCommand";
+import { NOT_SHARED_MESSAGE, runCommand } from "./runCommand";
 import type { SyncContext } from "./sessionClient";
 import { syncList, unshareList } from "./syncList";
 import type { SyncScheduler } from "./syncScheduler";
@@ -50,7 +51,9 @@ export function createOwnerCommands(
       );
       dispatch(applyMembership(header, "owner"));
       await syncList(context, listId);
-      return createSuccess(url);
+      return selectList(getState(), listId)?.isShared
+        ? createSuccess(url)
+        : createFailure(NOT_SHARED_MESSAGE);
     } catch (error) {
       if (!create || !hasErrorCode(error, "list_not_shared")) throw error;
       return createFailure(
@@ -71,7 +74,12 @@ export function createOwnerCommands(
         await client.sendRequest((backend, token) =>
           backend.removeParticipant(token, listId, userId),
         );
-        return createSuccess(await syncList(context, listId));
+        dispatch(
+          transformList(listId, (list) => omitParticipant(list, userId)),
+        );
+        // The removal has succeeded even if this sync fails: it is then retried.
+        void scheduler.requestSync(listId);
+        return createSuccess(undefined);
       }),
 
     stopSharing: (listId) =>

@@ -133,3 +133,15 @@ test("a list that is no longer shared stays stored until its private copy is sav
 
   expect(sam.storage.values.has(getListKey(listId))).toBe(true);
 });
+
+test("a double tap on Copy makes one private copy", async () => {
+  const { alex, sam, listId } = await startSharedList();
+  await alex.runtime.sharing.stopSharing(listId);
+  await runTimers();
+
+  sam.runtime.sharing.replaceWithPrivateCopy(listId);
+  sam.runtime.sharing.replaceWithPrivateCopy(listId);
+  await runTimers();
+
+  expect(selectSortedLists(sam.state)).toMatchObject([{ role: "owner" }]);
+});

@@ -37,6 +37,8 @@ export function createParticipantCommands(
   scheduler: SyncScheduler,
   account: AccountCommands,
 ): ParticipantCommands {
+  const unsavedCopiesBySourceId = new Map<string, ListHeader>();
+
   function checkCanStoreList(listId: string): Result<void> {
     const state = getState();
     if (listId in state.lists.tombstones)
@@ -99,12 +101,17 @@ export function createParticipantCommands(
       }),
 
     replaceWithPrivateCopy(listId) {
+      const unsavedCopy = unsavedCopiesBySourceId.get(listId);
+      if (unsavedCopy) return createSuccess(unsavedCopy);
       const header = dispatch(copyOpenItems(listId));
+      if (!header.ok) return header;
+
       // The two lists have separate keys, so the source stays until the copy is saved.
-      if (header.ok)
-        void storage
-          .waitUntilSaved(getListKey(header.value.id))
-          .then(() => dispatch(leaveList(listId)));
+      unsavedCopiesBySourceId.set(listId, header.value);
+      void storage.waitUntilSaved(getListKey(header.value.id)).then(() => {
+        unsavedCopiesBySourceId.delete(listId);
+        dispatch(leaveList(listId));
+      });
       return header;
     },
   };

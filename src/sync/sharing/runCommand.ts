@@ -2,6 +2,7 @@ import { BackendError, type BackendErrorCode } from "@api/backend/BackendError";
 import { MAX_LIST_COUNT, MAX_PARTICIPANT_COUNT } from "@constants/limits";
 import { createFailure, type Result } from "@domain/result";
 
+export const NOT_SHARED_MESSAGE = "This list is no longer shared.";
 const DEFAULT_MESSAGE = "That didn't work. Try again in a moment.";
 
 const MESSAGES_BY_CODE: Partial<Record<BackendErrorCode, string>> = {
@@ -9,7 +10,7 @@ const MESSAGES_BY_CODE: Partial<Record<BackendErrorCode, string>> = {
   invalid_refresh_token: "You've been signed out. Sign in and try again.",
   invalid_identity_token: "Apple's sign-in couldn't be confirmed. Try again.",
   invitation_not_found: "This invitation has expired. Ask for a new one.",
-  list_not_shared: "This list is no longer shared.",
+  list_not_shared: NOT_SHARED_MESSAGE,
   owner_required: "Only the list's owner can do that.",
   account_required: "Sign in to iCloud to share.",
   list_limit_reached: `You can be on up to ${MAX_LIST_COUNT} shared lists. Leave one to make room.`,

@@ -1,5 +1,5 @@
 import { BackendError } from "@api/backend/BackendError";
-import { listPendingEntries } from "@domain/lists/outbox";
+import { hasUnsentChanges } from "@domain/sharing/membership";
 import { selectIsOnline } from "@state/connectivity/connectivitySlice";
 import { selectStoredList } from "@state/lists/listSelectors";
 import {
@@ -101,8 +101,7 @@ export function createSyncScheduler(context: SyncContext): SyncScheduler {
     const isCurrent =
       list !== undefined &&
       list.cursor === serverCursor &&
-      !list.isLeaving &&
-      listPendingEntries(list.outbox).length === 0;
+      !hasUnsentChanges(list);
     return isCurrent || requestSync(listId);
   }
 

@@ -2,6 +2,7 @@ import { AppState } from "react-native";
 
 import { listPendingEntries } from "@domain/lists/outbox";
 import type { ShoppingList } from "@domain/lists/types";
+import { hasUnsentChanges } from "@domain/sharing/membership";
 import { selectIsOnline } from "@state/connectivity/connectivitySlice";
 import { selectStoredList } from "@state/lists/listSelectors";
 import { listChanged, listDeleted } from "@state/lists/listsSlice";
@@ -72,9 +73,16 @@ export function watchConnectionConditions(
     }
   }
 
+  /** Retry timers do not run while the app is suspended, so each unsent change gets one more attempt first. */
+  function syncUnsentChanges(): void {
+    for (const list of Object.values(getState().lists.records))
+      if (hasUnsentChanges(list)) void scheduler.requestSync(list.header.id);
+  }
+
   const subscription = AppState.addEventListener("change", (appState) => {
     isInForeground = appState !== "background";
     updateConnection();
+    if (!isInForeground) syncUnsentChanges();
   });
   listeners.startListening({
     predicate: (_, current, previous) =>

@@ -3,6 +3,7 @@ import { addItem } from "@state/items/addItemThunks";
 import { toggleItem, updateItem } from "@state/items/editItemThunks";
 import { updateList } from "@state/lists/listThunks";
 import { WRITE_RETRY_DELAY_MS } from "@storage/storageWriter";
+import { setAppState } from "@test/fakes/appState";
 import {
   delayReply,
   deliverRequest,
@@ -141,6 +142,29 @@ test("a failed upload is retried on a timer while the phone stays online", async
   await runTimers(MAX_BACKOFF_MS);
 
   expect(readItemNames(sam)).toEqual(["Milk", "Tea"]);
+});
+
+test("going to the background retries a failed upload without its timer", async () => {
+  const { server, alex, listId } = await startSharedList();
+  alex.network.nextTransports.set("putItem", dropRequest);
+  alex.dispatch(toggleItem(getItem(alex.runtime, "Milk")));
+  await runTimers();
+
+  setAppState("background");
+  await runTimers();
+
+  expect(server.lists.get(listId)?.getItems()).toMatchObject([
+    { checked: true },
+  ]);
+});
+
+test("going to the background with nothing to send makes no request", async () => {
+  const { alex } = await startSharedList();
+
+  setAppState("background");
+  await runTimers();
+
+  expect(alex.network.requests).toEqual([]);
 });
 
 test("a refused record does not block the rest of its batch", async () => {

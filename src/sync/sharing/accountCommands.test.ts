@@ -1,0 +1,77 @@
+import { addItem } from "@state/items/addItemThunks";
+import { WRITE_RETRY_DELAY_MS } from "@storage/storageWriter";
+import { setAppState } from "@test/fakes/appState";
+import { dropRequest } from "@test/fakes/backend/backendClient";
+import { runTimers } from "@test/sharing/runTimers";
+import {
+  readItemNames,
+  startPrivateList,
+  startSharedList,
+} from "@test/sharing/startSharedList";
+import { getList } from "@test/startRuntime";
+
+/** Sam has added Jam, and Alex has not fetched it. */
+async function startWithUnfetchedItem() {
+  const setup = await startSharedList([]);
+  setAppState("background");
+  setup.sam.dispatch(addItem(setup.listId, { name: "Jam" }));
+  await runTimers();
+  return setup;
+}
+
+test("a cancelled sign-in creates no session", async () => {
+  const { alex } = await startPrivateList();
+  alex.services.identityProvider.requestIdentityToken = async () => null;
+
+  const result = await alex.runtime.sharing.signInWithApple("Alex");
+
+  expect(result).toEqual({ ok: false, message: "Sign-in was cancelled." });
+});
+
+test("a new display name reaches the partners", async () => {
+  const { alex, sam } = await startSharedList();
+
+  await sam.runtime.sharing.changeDisplayName("  Samira ");
+  await runTimers();
+
+  expect(getList(alex.runtime).participants).toMatchObject([
+    { displayName: "Alex" },
+    { displayName: "Samira" },
+  ]);
+});
+
+test("deleting the account makes its lists private and erases the credentials", async () => {
+  const { alex } = await startSharedList();
+
+  await alex.runtime.sharing.deleteAccount();
+
+  expect(getList(alex.runtime)).toMatchObject({
+    isShared: false,
+    role: "owner",
+  });
+  expect(await alex.services.credentialStorage.readCredentials()).toBeNull();
+});
+
+test("an account is not deleted until a partner's last edit is fetched", async () => {
+  const { alex } = await startWithUnfetchedItem();
+  alex.network.nextTransports.set("getChanges", dropRequest);
+
+  const firstResult = await alex.runtime.sharing.deleteAccount();
+  const secondResult = await alex.runtime.sharing.deleteAccount();
+
+  expect(readItemNames(alex)).toEqual(["Jam"]);
+  expect([firstResult.ok, secondResult.ok]).toEqual([false, true]);
+});
+
+test("an account is not deleted until a partner's last edit is saved", async () => {
+  const { server, alex } = await startWithUnfetchedItem();
+  alex.storage.isFull = true;
+
+  void alex.runtime.sharing.deleteAccount();
+  await runTimers(WRITE_RETRY_DELAY_MS);
+  expect(server.lists.size).toBe(1);
+
+  alex.storage.isFull = false;
+  await runTimers(WRITE_RETRY_DELAY_MS);
+  expect(server.lists.size).toBe(0);
+});
