@@ -1,5 +1,7 @@
 """The development entry, with test logins: `python -m dev`."""
 
+from contextlib import suppress
+
 import psycopg
 import uvicorn
 from fastapi.middleware.cors import CORSMiddleware
@@ -8,6 +10,7 @@ from sqlalchemy import make_url
 from app.core.uvicorn_options import UVICORN_OPTIONS
 from app.main import create_app
 from dev.database import get_database_url, prepare_database
+from dev.graceful_server import GracefulServer
 from dev.identity import FakeIdentityVerifier
 from dev.settings import build_settings
 
@@ -34,13 +37,15 @@ def main() -> None:
         # A link uses the address at which the requesting phone reached this server.
         resolve_public_url=lambda request: str(request.base_url),
     )
-    uvicorn.run(
+    config = uvicorn.Config(
         CORSMiddleware(app, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]),
         host=settings.host,
         port=settings.port,
         workers=1,
         **UVICORN_OPTIONS,
     )
+    with suppress(KeyboardInterrupt):
+        GracefulServer(config).run()
 
 
 if __name__ == "__main__":

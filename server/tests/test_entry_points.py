@@ -1,5 +1,10 @@
-import pytest
+import signal
 
+import pytest
+import uvicorn
+from fastapi import FastAPI
+
+from dev.graceful_server import GracefulServer
 from dev.server_process import find_free_port, run_server
 from tests.support.api import (
     ApiUser,
@@ -84,6 +89,15 @@ def test_dev_reports_an_unreachable_database_in_one_line():
     assert result.returncode == 0
     assert address in line
     assert "hunter2" not in line
+
+
+def test_dev_shuts_down_gracefully_after_a_repeated_sigint():
+    dev_server = GracefulServer(uvicorn.Config(FastAPI(), log_config=None))
+
+    dev_server.handle_exit(signal.SIGINT, None)
+    dev_server.handle_exit(signal.SIGINT, None)
+
+    assert (dev_server.should_exit, dev_server.force_exit) == (True, False)
 
 
 def test_restore_command_stops_every_sharing(owner, participant, non_member, database_url):
