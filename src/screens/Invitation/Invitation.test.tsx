@@ -123,6 +123,22 @@ describe("joining", () => {
     },
   );
 
+  test.each([
+    ["sam", 1],
+    ["android", 0],
+  ] as const)(
+    "as %s shows %d notice of Apple's sign-in",
+    async (accountName, expectedCount) => {
+      const { url } = await renderInvitee(accountName);
+
+      await submitInvitationLink(url);
+
+      expect(screen.queryAllByText(/sign in with Apple/)).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
+
   test("a member is offered the list instead", async () => {
     const { url } = await renderJoinedList();
     await pressButton("Back");

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@components/buttons/Button";
 import {
@@ -8,7 +9,8 @@ import {
 import { Skeleton } from "@components/feedback/Skeleton";
 import { Sheet } from "@components/layout/Sheet";
 import { DisplayNameField } from "@components/sharing/DisplayNameField";
-import { sizes } from "@constants/theme";
+import { AppText } from "@components/typography/AppText";
+import { sizes, spacing } from "@constants/theme";
 
 import {
   type InvitationOptions,
@@ -33,6 +35,15 @@ export function InvitationSheet(props: InvitationOptions): ReactElement {
         <>
           <IconMessage {...content.messageProps} />
           {content.fieldProps && <DisplayNameField {...content.fieldProps} />}
+          {content.footnote !== undefined && (
+            <AppText
+              variant="caption"
+              color="mutedText"
+              style={styles.footnote}
+            >
+              {content.footnote}
+            </AppText>
+          )}
         </>
       ) : (
         <>
@@ -44,3 +55,7 @@ export function InvitationSheet(props: InvitationOptions): ReactElement {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  footnote: { paddingHorizontal: spacing.xs },
+});

@@ -35,6 +35,9 @@ const WARNINGS = {
   },
 } as const;
 
+const SIGN_IN_FOOTNOTE =
+  "You'll sign in with Apple once. Punnet never sees your e-mail address.";
+
 export type InvitationOptions = {
   codeText: string;
   onOpenList: (listId: string) => void;
@@ -44,6 +47,7 @@ export type InvitationOptions = {
 type InvitationContent = {
   messageProps: ComponentProps<typeof IconMessage>;
   fieldProps?: ComponentProps<typeof DisplayNameField>;
+  footnote?: string;
   buttonProps: ComponentProps<typeof Button>;
 };
 
@@ -87,7 +91,7 @@ export function useInvitationContent({
           isWarning: true,
           icon: "cloud-outline",
           title: "Sign in to iCloud to join",
-          message: `${ownerDisplayName} invited you to ${listName}. You can sign in at the top of your phone's Settings.`,
+          message: `${ownerDisplayName} invited you to ${listName}. Sign in at the top of your phone's Settings, and check that iCloud Drive is on.`,
         },
         buttonProps: {
           label: "Open Settings",
@@ -101,6 +105,10 @@ export function useInvitationContent({
         message: `${ownerDisplayName} invited you · ${formatCount(itemCount, "item")}`,
       },
       fieldProps: { ...fieldProps, onSubmitEditing: joinList },
+      footnote:
+        isSignedOut && accountStatus === "signedIn"
+          ? SIGN_IN_FOOTNOTE
+          : undefined,
       buttonProps: { label: "Join list", isBusy: isRunning, onPress: joinList },
     };
   }

@@ -61,7 +61,7 @@ export function InvitationControls({
             label={qrCodeUrl ? "Hide QR code" : "Show QR code"}
             background="primaryTint"
             isLarge
-            disabled={disabled}
+            disabled={disabled && !qrCodeUrl}
             onPress={toggleQrCode}
           />
         </ButtonRow>

@@ -77,6 +77,16 @@ describe("inviting", () => {
     expect(screen.getByLabelText("Invitation QR code")).toBeOnTheScreen();
   });
 
+  test("the QR code can be hidden offline", async () => {
+    await renderSignedInSheet();
+    await pressButton("Show QR code");
+    await runAndRender(() => setOnline(false));
+
+    await pressButton("Hide QR code");
+
+    expect(screen.queryByLabelText("Invitation QR code")).toBeNull();
+  });
+
   test("closing the sheet while it works opens no dialog later", async () => {
     const { services, network } = await renderSignedInSheet();
     network.nextTransports.set("shareList", delayReply);
