@@ -1,4 +1,5 @@
 import { type ComponentProps, useState } from "react";
+import { Keyboard } from "react-native";
 
 import type { Result } from "@domain/result";
 import { parseDisplayName } from "@domain/text/parseText";
@@ -22,6 +23,7 @@ export function useDisplayNameForm(): DisplayNameForm {
   const profile = useAppSelector(selectProfile);
   const [displayName, setDisplayName] = useState(profile?.displayName ?? "");
   const { isRunning, error, clearError, runCommand } = useCommand();
+  const isNameValid = parseDisplayName(displayName).ok;
 
   function handleChange(text: string): void {
     setDisplayName(text);
@@ -33,11 +35,14 @@ export function useDisplayNameForm(): DisplayNameForm {
       value: displayName,
       error,
       // A failed request shows its message without marking the field.
-      hasError: error !== undefined && !parseDisplayName(displayName).ok,
+      hasError: error !== undefined && !isNameValid,
       onChangeText: handleChange,
     },
     isRunning,
-    submitForm: (command, onSuccess) =>
-      runCommand(() => command(displayName), onSuccess),
+    submitForm(command, onSuccess) {
+      // On a small phone, the keyboard would cover the message of a failed request.
+      if (isNameValid) Keyboard.dismiss();
+      void runCommand(() => command(displayName), onSuccess);
+    },
   };
 }

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { Keyboard } from "react-native";
 
 import { isAccessRevoked } from "@domain/sharing/membership";
 import { setAppState } from "@test/fakes/appState";
@@ -45,6 +46,18 @@ describe("before sharing", () => {
 
     expect(screen.getByText("Enter your name.")).toBeOnTheScreen();
     expect(network.requests).toEqual([]);
+  });
+
+  test("submitting a valid name closes the keyboard", async () => {
+    const { network } = await renderShareSheet();
+    network.transport = dropRequest;
+    const dismissKeyboard = jest.spyOn(Keyboard, "dismiss").mockClear();
+
+    await submitField("Your name", " ");
+    expect(dismissKeyboard).not.toHaveBeenCalled();
+
+    await submitField("Your name", "Alex");
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   test("a failed sign-in keeps the typed name", async () => {
