@@ -23,6 +23,19 @@ test("with 8 suggestions, the field and the best one are visible and work on the
   await expect(page.getByText("Zest 8 was on the list. Now 2.")).toBeVisible();
 });
 
+test("the field and the Buy again chips are visible and work on the first tap", async ({
+  page,
+}) => {
+  await page.setViewportSize(VIEWPORT);
+  await openSampleList(page, "Weekend", "trip");
+
+  await expect(getField(page, "Add an item")).toBeInViewport(FULLY_VISIBLE);
+  await expect(getButton(page, "See all")).toBeInViewport(FULLY_VISIBLE);
+  await expect(getButton(page, /^Add Milk/)).toBeInViewport(FULLY_VISIBLE);
+  await getButton(page, /^Add Milk/).click();
+  await expect(getButton(page, "Edit Milk")).toContainText("2 L");
+});
+
 test("the note field and Save are visible and work on the first tap", async ({
   page,
 }) => {

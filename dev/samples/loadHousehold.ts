@@ -1,11 +1,10 @@
 import { DEFAULT_LIST_ICON } from "@constants/listIcons";
-import { recordItemUse } from "@domain/history/history";
 import { createItem, createItemDraft } from "@domain/items/item";
 import type { ItemDraft } from "@domain/items/types";
 import { SORT_INDEX_STEP } from "@domain/records/sortOrder";
 import { findStoreByName } from "@domain/stores/store";
 import { createEditContext } from "@state/editContext";
-import { historyChanged } from "@state/history/historySlice";
+import { addToHistory } from "@state/history/historyThunks";
 import { selectSortedLists } from "@state/lists/listSelectors";
 import { commitListChanges, createList } from "@state/lists/listThunks";
 import type { AppThunk } from "@state/reduxStore";
@@ -72,17 +71,12 @@ export function loadHousehold({
       if (!existingNames.includes(list.name)) dispatch(loadList(list));
     }
 
-    const context = dispatch(createEditContext());
-    let nextHistory = getState().history;
-    for (const item of history) {
-      const use = {
-        name: item.name,
-        amount: createItemDraft(item),
-        storeName: item.storeName,
-        barcode: item.barcode ?? undefined,
-      };
-      nextHistory = recordItemUse(nextHistory, use, context);
-    }
-    dispatch(historyChanged(nextHistory));
+    const uses = history.map((item) => ({
+      name: item.name,
+      amount: createItemDraft(item),
+      storeName: item.storeName,
+      barcode: item.barcode ?? undefined,
+    }));
+    dispatch(addToHistory(...uses));
   };
 }

@@ -7,6 +7,7 @@ import {
   MAX_STORE_NAME_LENGTH,
 } from "@constants/limits";
 
+import { createAfterTripHousehold } from "./afterTripHousehold";
 import type { Household, SampleItem } from "./loadHousehold";
 import { createTypicalHousehold } from "./typicalHousehold";
 
@@ -68,6 +69,11 @@ export const SAMPLES = [
     key: "1",
     label: "a typical household",
     createHousehold: createTypicalHousehold,
+  },
+  {
+    key: "trip",
+    label: "a finished weekly trip",
+    createHousehold: createAfterTripHousehold,
   },
   {
     key: "longest",

@@ -1,29 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useRef, useState } from "react";
-import {
-  AccessibilityInfo,
-  Keyboard,
-  type TextInput,
-  View,
-} from "react-native";
+import { Keyboard, type TextInput, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { radii, spacing } from "@constants/theme";
 import type { Item } from "@domain/items/types";
-import { getFailureMessage, type Result } from "@domain/result";
 import { createThemedStyles, useStyles } from "@hooks/useStyles";
-import { useAppDispatch } from "@state/hooks";
-import { addItem, addRememberedItem } from "@state/items/addItemThunks";
-import type { AppThunk } from "@state/reduxStore";
 
 import { IconButton } from "../buttons/IconButton";
 import { FieldError } from "../forms/FieldError";
 import { Scrim } from "../layout/Scrim";
 import { useStoreSelection } from "../stores/useStoreSelection";
 import { AddField } from "./AddField";
+import { BuyAgainStrip } from "./BuyAgainStrip";
+import { ForgetPrompt } from "./ForgetPrompt";
 import { StoreStrip } from "./StoreStrip";
 import { SuggestionList } from "./SuggestionList";
-import { useRapidEntry } from "./useRapidEntry";
+import { useAddForm } from "./useAddForm";
 
 const BAR_SPACING = 10;
 
@@ -42,42 +35,17 @@ export function AddBar({
   onItemAdded,
 }: AddBarProps): ReactElement {
   const styles = useStyles(themedStyles);
-  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const inputRef = useRef<TextInput>(null);
   const storeSelection = useStoreSelection(listId, initialStoreId);
-  const { text, getLatestText, handleChangeText, clearText } = useRapidEntry();
+  const form = useAddForm(listId, storeSelection, onItemAdded);
   const [isFocused, setIsFocused] = useState(false);
-  const [error, setError] = useState<string>();
 
+  const { text, error, nameToForget } = form;
   const hasText = text.trim() !== "";
   const showsStores = isFocused || storeSelection.newStoreName !== null;
   const showsSuggestions = isFocused && hasText && error === undefined;
-
-  function submitItem(
-    createThunk: (storeId: string | undefined) => AppThunk<Result<Item>>,
-  ): void {
-    const store = storeSelection.confirmSelection();
-    if (!store.ok) return;
-    const result = dispatch(createThunk(store.value?.id));
-    setError(getFailureMessage(result));
-    if (!result.ok) return;
-
-    clearText();
-    onItemAdded(result.value);
-    AccessibilityInfo.announceForAccessibility(`${result.value.name} added`);
-  }
-
-  function submitTypedText(): void {
-    submitItem((storeId) =>
-      addItem(listId, { name: getLatestText(), storeId }),
-    );
-  }
-
-  function submitRememberedItem(name: string): void {
-    submitItem((storeId) => addRememberedItem(listId, name, storeId));
-  }
 
   function openScanner(): void {
     Keyboard.dismiss();
@@ -97,6 +65,13 @@ export function AddBar({
       {showsSuggestions && (
         <Scrim opacity={0.5} onPress={() => Keyboard.dismiss()} />
       )}
+      {isFocused && !hasText && (
+        <BuyAgainStrip
+          listId={listId}
+          onAdd={form.submitUsualItem}
+          onForget={form.setNameToForget}
+        />
+      )}
       <View
         style={[
           styles.bar,
@@ -109,11 +84,15 @@ export function AddBar({
             query={text}
             stores={storeSelection.stores}
             selectedStore={storeSelection.selectedStore}
-            onChoose={(entry) => submitRememberedItem(entry.displayName)}
-            onAddTypedText={submitTypedText}
+            onChoose={form.submitItem}
+            onForget={form.setNameToForget}
+            onAddTypedText={form.submitTypedText}
           />
         )}
-        {showsStores && (
+        {nameToForget !== undefined && (
+          <ForgetPrompt name={nameToForget} onClose={form.clearMessages} />
+        )}
+        {showsStores && nameToForget === undefined && (
           <StoreStrip
             selection={storeSelection}
             onNewStoreClose={() => inputRef.current?.focus()}
@@ -130,15 +109,12 @@ export function AddBar({
             value={text}
             autoFocus={autoFocus}
             hasError={error !== undefined}
-            onChangeText={(nativeText) => {
-              handleChangeText(nativeText);
-              setError(undefined);
-            }}
+            onChangeText={form.handleChangeText}
             onFocusChange={(hasFocus) => {
               setIsFocused(hasFocus);
-              setError(undefined);
+              form.clearMessages();
             }}
-            onSubmitEditing={submitTypedText}
+            onSubmitEditing={form.submitTypedText}
           />
           {hasText ? (
             <IconButton
@@ -146,7 +122,7 @@ export function AddBar({
               label="Add item"
               background="primary"
               isLarge
-              onPress={() => submitRememberedItem(getLatestText())}
+              onPress={form.submitParsedText}
             />
           ) : (
             <IconButton
@@ -165,7 +141,6 @@ export function AddBar({
 
 const themedStyles = createThemedStyles((colors) => ({
   bar: {
-    flexShrink: 1,
     gap: BAR_SPACING,
     paddingTop: BAR_SPACING,
     borderTopWidth: 1,
@@ -173,6 +148,7 @@ const themedStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   expandedBar: {
+    flexShrink: 1,
     paddingTop: spacing.lg,
     borderTopWidth: 0,
     borderTopLeftRadius: radii.sheet,

@@ -1,12 +1,17 @@
+import { useLocales } from "expo-localization";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { radii, sizes, spacing } from "@constants/theme";
 import { useColors } from "@contexts/ThemeProvider";
-import { findSuggestions } from "@domain/history/suggestions";
-import type { HistoryEntry } from "@domain/history/types";
+import { getEnglishVariety } from "@domain/catalogue/catalogueSuggestions";
+import {
+  buildSuggestions,
+  type Suggestion,
+} from "@domain/history/buildSuggestions";
 import { findStoreByName } from "@domain/stores/store";
 import type { Store } from "@domain/stores/types";
+import { useDecimalSeparator } from "@hooks/useDecimalSeparator";
 import { useAppSelector } from "@state/hooks";
 import { selectSuggestionIndex } from "@state/history/historySelectors";
 
@@ -20,7 +25,8 @@ type SuggestionListProps = {
   query: string;
   stores: Store[];
   selectedStore: Store | undefined;
-  onChoose: (entry: HistoryEntry) => void;
+  onChoose: (suggestion: Suggestion) => void;
+  onForget: (name: string) => void;
   onAddTypedText: () => void;
 };
 
@@ -29,24 +35,30 @@ export function SuggestionList({
   stores,
   selectedStore,
   onChoose,
+  onForget,
   onAddTypedText,
 }: SuggestionListProps): ReactElement {
   const colors = useColors();
-  const entries = findSuggestions(useAppSelector(selectSuggestionIndex), query);
+  const [{ regionCode }] = useLocales();
+  const decimalSeparator = useDecimalSeparator();
+  const index = useAppSelector(selectSuggestionIndex);
+  const suggestions = buildSuggestions(index, query, {
+    decimalSeparator,
+    variety: getEnglishVariety(regionCode),
+  });
   const addLabel = `Add “${query.trim()}”${selectedStore ? ` to ${selectedStore.name}` : ""}`;
   return (
     <ScrollView keyboardShouldPersistTaps="always" style={styles.list}>
       <Card dividerInset={sizes.tile + spacing.xl}>
-        {entries.map((entry) => (
+        {suggestions.map((suggestion) => (
           <SuggestionRow
-            key={entry.nameKey}
-            name={entry.displayName}
-            query={query}
-            amount={{ quantity: entry.lastQuantity, unit: entry.lastUnit }}
+            key={suggestion.name}
+            suggestion={suggestion}
             store={
-              findStoreByName(stores, entry.lastStoreName) ?? selectedStore
+              findStoreByName(stores, suggestion.storeName) ?? selectedStore
             }
-            onPress={() => onChoose(entry)}
+            onAdd={() => onChoose(suggestion)}
+            onForget={() => onForget(suggestion.name)}
           />
         ))}
         <Touchable

@@ -1,43 +1,30 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import { getStoreTint, radii, sizes, spacing } from "@constants/theme";
-import { formatAmount } from "@domain/quantity/formatAmount";
-import type { Amount } from "@domain/quantity/types";
-import type { Store } from "@domain/stores/types";
 import { splitAtMatch } from "@domain/text/searchText";
-import { useDecimalSeparator } from "@hooks/useDecimalSeparator";
 
 import { Touchable } from "../buttons/Touchable";
 import { ItemPicture } from "../items/ItemPicture";
 import { StoreDot } from "../stores/StoreDot";
 import { AppText } from "../typography/AppText";
+import {
+  type SuggestionControlProps,
+  useSuggestionControl,
+} from "./useSuggestionControl";
 
-type SuggestionRowProps = {
-  name: string;
-  query: string;
-  amount: Amount;
-  store: Store | undefined;
-  onPress: () => void;
-};
+type SuggestionRowProps = SuggestionControlProps & { trailing?: ReactNode };
 
 export function SuggestionRow({
-  name,
-  query,
-  amount,
-  store,
-  onPress,
+  trailing,
+  ...controlProps
 }: SuggestionRowProps): ReactElement {
-  const amountText = formatAmount(amount, useDecimalSeparator());
+  const { suggestion, store } = controlProps;
+  const { name, query } = suggestion;
+  const { amountText, touchableProps } = useSuggestionControl(controlProps);
   const { before, match, after } = splitAtMatch(name, query);
   return (
-    <Touchable
-      aria-label={[`Add ${name}`, amountText, store?.name]
-        .filter(Boolean)
-        .join(", ")}
-      onPress={onPress}
-      style={suggestionRowStyle}
-    >
+    <Touchable style={suggestionRowStyle} {...touchableProps}>
       <ItemPicture name={name} />
       <View style={styles.content}>
         <AppText numberOfLines={2} style={styles.name}>
@@ -71,6 +58,7 @@ export function SuggestionRow({
           )}
         </View>
       </View>
+      {trailing}
     </Touchable>
   );
 }

@@ -3,6 +3,9 @@ import { useEffect, useRef, useState } from "react";
 /** The time that a native input needs to apply a rendered value. */
 const NATIVE_UPDATE_DELAY_MS = 150;
 
+/** Unsubmitted text outlives its field, until the process ends. */
+const draftsByListId = new Map<string, string>();
+
 type RapidEntry = {
   text: string;
   /** Returns the latest text, including keystrokes that have not rendered yet. */
@@ -16,9 +19,13 @@ type RapidEntry = {
  * A native input ignores a clear that arrives after a newer keystroke, so "milk",
  * Return, "e" can report "milke". This hook removes the submitted prefix.
  */
-export function useRapidEntry(): RapidEntry {
-  const [text, setText] = useState("");
-  const nativeState = useRef({ text: "", submittedLength: 0 });
+export function useRapidEntry(listId: string): RapidEntry {
+  const [text, setText] = useState(() => draftsByListId.get(listId) ?? "");
+  const nativeState = useRef({ text, submittedLength: 0 });
+
+  useEffect(() => {
+    draftsByListId.set(listId, text);
+  }, [listId, text]);
 
   useEffect(() => {
     const renderedState = nativeState.current;

@@ -1,4 +1,5 @@
 import type { EditContext } from "../records/types";
+import { getVersionTime } from "../records/version";
 import { getNameKey } from "../text/normalizeText";
 import { findHistoryEntries, forgetEntries, saveEntries } from "./history";
 import type { History, HistoryEntry } from "./types";
@@ -22,7 +23,7 @@ export function createHistorySnapshot(
   };
 }
 
-/** Writes `snapshot` back under new versions, so that the restored state wins on every device. */
+/** Writes `snapshot` back under new versions, so that the restored state wins on every device. Cleared entries stay cleared. */
 export function restoreHistorySnapshot(
   history: History,
   { entries, absentNameKeys }: HistorySnapshot,
@@ -30,7 +31,9 @@ export function restoreHistorySnapshot(
 ): History {
   return saveEntries(
     forgetEntries(history, absentNameKeys, context),
-    entries,
+    entries.filter(
+      ({ version }) => getVersionTime(version) > history.clearedAt,
+    ),
     context,
   );
 }

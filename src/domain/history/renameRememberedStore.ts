@@ -1,6 +1,6 @@
 import type { EditContext } from "../records/types";
-import { createVersion } from "../records/version";
 import { getNameKey } from "../text/normalizeText";
+import { createEntryVersion } from "./history";
 import type { History } from "./types";
 
 /** History refers to stores by name, so a store's rename must reach the entries that remember it. */
@@ -19,7 +19,7 @@ export function renameRememberedStore(
       ? {
           ...entry,
           lastStoreName: newName,
-          version: createVersion(context, [entry.version]),
+          version: createEntryVersion(history, entry, context),
         }
       : entry,
   );

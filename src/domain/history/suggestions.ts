@@ -43,3 +43,16 @@ export function findSuggestions(
   }
   return suggestions;
 }
+
+/** Returns the names of the `maxCount` best-ranked entries that are not in `openNameKeys`. */
+export function findUsualNames(
+  index: SuggestionIndex,
+  openNameKeys: Set<string>,
+  maxCount: number,
+): string[] {
+  return index
+    .slice(0, maxCount + openNameKeys.size)
+    .filter(({ entry }) => !openNameKeys.has(entry.nameKey))
+    .slice(0, maxCount)
+    .map(({ entry }) => entry.displayName);
+}

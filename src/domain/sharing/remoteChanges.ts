@@ -1,4 +1,5 @@
 import type { ItemUse } from "../history/history";
+import type { CheckOff } from "../history/purchases";
 import type { Item } from "../items/types";
 import type { ShoppingList } from "../lists/types";
 import { DEFAULT_AMOUNT } from "../quantity/types";
@@ -7,6 +8,8 @@ import { formatCount } from "../text/formatCount";
 import { findParticipant } from "./membership";
 
 const REMEMBERED_FIELDS = ["name", "quantity", "unit", "storeId"] as const;
+/** Longer than any toast offers its Undo. */
+const MAX_UNDO_DELAY_MS = 60_000;
 
 /** Returns the open items of `previous` whose latest local edit lost to a tombstone in `current`. */
 export function findOverriddenItems(
@@ -34,6 +37,44 @@ export function findPartnerItems(
       item.modifiedBy !== userId &&
       REMEMBERED_FIELDS.some((name) => item[name] !== previousItem?.[name])
     );
+  });
+}
+
+/**
+ * Infers the check-offs that this device missed: open items of `previous` that `current` shows
+ * cleared. "Clear done" gives several tombstones one `deletedAt`, unlike a single deletion.
+ * So does the Undo of a batch, whose items were all created together just before.
+ */
+export function inferMissedCheckOffs(
+  previous: ShoppingList,
+  current: ShoppingList,
+): CheckOff[] {
+  const { tombstones } = current.items;
+  const deletedItems = Object.values(previous.items.records).filter(
+    (item) => !item.checked && item.id in tombstones,
+  );
+  const deletionTimes = new Set(
+    deletedItems.flatMap(({ id }) => tombstones[id]?.deletedAt ?? []),
+  );
+
+  return [...deletionTimes].flatMap((deletedAt) => {
+    const items = deletedItems.filter(
+      ({ id }) => tombstones[id]?.deletedAt === deletedAt,
+    );
+    const tombstoneCount = Object.values(tombstones).filter(
+      (tombstone) => tombstone.deletedAt === deletedAt,
+    ).length;
+    const isUndoneBatch = items.every(
+      ({ createdAt }) =>
+        createdAt === items[0]?.createdAt &&
+        deletedAt - createdAt < MAX_UNDO_DELAY_MS,
+    );
+    if (tombstoneCount === 1 || isUndoneBatch) return [];
+    return items.map(({ name, listId }) => ({
+      name,
+      listId,
+      checkedAt: deletedAt,
+    }));
   });
 }
 

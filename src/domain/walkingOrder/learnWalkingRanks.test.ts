@@ -5,7 +5,7 @@ import { buildItem } from "@test/builders";
 import { CATALOGUE } from "../catalogue/catalogue";
 import type { Item } from "../items/types";
 import { compareBySortIndex } from "../records/sortOrder";
-import { getWalkingSortIndex } from "./getWalkingSortIndex";
+import { getWalkingSortIndexes } from "./getWalkingSortIndexes";
 import { learnWalkingRanks } from "./learnWalkingRanks";
 import type { WalkingRanks } from "./walkingRank";
 
@@ -31,7 +31,9 @@ function getOrderAfterAdding(names: string[], ranks: WalkingRanks) {
   const items: Item[] = [];
   for (const name of names)
     items.push(
-      buildItem(name, { sortIndex: getWalkingSortIndex(name, items, ranks) }),
+      buildItem(name, {
+        sortIndex: getWalkingSortIndexes([name], items, ranks)[0],
+      }),
     );
   return items.sort(compareBySortIndex).map((item) => item.name);
 }

@@ -12,8 +12,8 @@ const RANK_GAP_FRACTION = 1 / 8;
 /** Returns the name keys of the latest trip, in check-off order. */
 function getTripNameKeys(groupItems: Item[]): string[] {
   const doneItems = groupItems
-    .flatMap(({ checkedAt, ...item }) =>
-      checkedAt === null ? [] : { ...item, checkedAt },
+    .flatMap(({ id, name, sortIndex, checkedAt }) =>
+      checkedAt === null ? [] : { id, name, sortIndex, checkedAt },
     )
     .sort(
       (first, second) =>
@@ -68,6 +68,7 @@ export function learnWalkingRanks(
   const nameKeys = getTripNameKeys(groupItems);
   // Ranks assigned before the trip's first ranked item would be unrelated to the learned route.
   const isAwaitingRankedItem =
+    nameKeys.length < MIN_REORDER_ITEM_COUNT &&
     !nameKeys.some((nameKey) => ranks.has(nameKey)) &&
     groupItems.some(
       (item) => !item.checked && ranks.has(getNameKey(item.name)),
@@ -79,7 +80,10 @@ export function learnWalkingRanks(
     nameKeys.length < MIN_REORDER_ITEM_COUNT
       ? learnedRanks
       : sortLearnedRanks(learnedRanks);
-  const estimateRank = createRankEstimator(groupItems, ranks);
+  const estimateRank = createRankEstimator(
+    groupItems.map((item) => item.name),
+    ranks,
+  );
   const groupRanks = getSortedDistinctRanks(
     groupItems.map((item) => ranks.get(getNameKey(item.name))),
   );
@@ -94,4 +98,27 @@ export function learnWalkingRanks(
     previousRank = rank;
   }
   return changedRanks;
+}
+
+/** Returns `ranks` after learning each trip in `groupItems` that holds one of `checkOffTimes`, oldest first. */
+export function learnFromTrips(
+  groupItems: Item[],
+  checkOffTimes: number[],
+  ranks: WalkingRanks,
+): WalkingRanks {
+  if (checkOffTimes.length === 0) return ranks;
+
+  const endTime = Math.max(...checkOffTimes);
+  const earlierRanks = learnFromTrips(
+    groupItems,
+    checkOffTimes.filter((time) => time < endTime - MAX_TRIP_DURATION_MS),
+    ranks,
+  );
+  const itemsAtEndTime = groupItems.filter(
+    (item) => (item.checkedAt ?? 0) <= endTime,
+  );
+  return new Map([
+    ...earlierRanks,
+    ...learnWalkingRanks(itemsAtEndTime, earlierRanks),
+  ]);
 }

@@ -1,6 +1,5 @@
 import { findCatalogueMatch } from "../catalogue/findCatalogueMatch";
 import { type Aisle, AISLES } from "../catalogue/types";
-import type { Item } from "../items/types";
 import { getNameKey } from "../text/normalizeText";
 
 /** Learned ranks by name key. A lower rank is earlier on the route. Ranks can be negative or fractional. */
@@ -17,14 +16,14 @@ export const AISLE_RANKS = [...AISLES, undefined].map(getAisleRank);
 
 /**
  * The returned function gives a name's learned rank, else the highest learned rank
- * of its aisle in `groupItems`, else the rank of that aisle in the catalogue.
+ * of its aisle among `groupNames`, else the rank of that aisle in the catalogue.
  */
 export function createRankEstimator(
-  groupItems: Item[],
+  groupNames: string[],
   ranks: WalkingRanks,
 ): (name: string) => number {
   const ranksByAisle = new Map<Aisle | undefined, number>();
-  for (const { name } of groupItems) {
+  for (const name of groupNames) {
     const rank = ranks.get(getNameKey(name));
     const aisle = findCatalogueMatch(name)?.aisle;
     if (aisle && rank !== undefined)

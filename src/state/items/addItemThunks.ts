@@ -1,36 +1,26 @@
 import { getLocales } from "expo-localization";
 
-import { findHistoryEntry } from "@domain/history/history";
-import type { Additions } from "@domain/items/planAdditions";
+import { findHistoryEntries, findHistoryEntry } from "@domain/history/history";
+import type { HistoryEntry } from "@domain/history/types";
 import type { Item } from "@domain/items/types";
 import { formatAmount } from "@domain/quantity/formatAmount";
+import type { Amount } from "@domain/quantity/types";
 import { createSuccess, type Result } from "@domain/result";
 import { findStoreByName } from "@domain/stores/store";
 
+import { selectOpenNameKeys } from "../history/historySelectors";
 import { selectIsProductRejected } from "../products/productSelectors";
 import { productRejectionChanged } from "../products/productsSlice";
-import type { AppThunk } from "../reduxStore";
+import type { AppThunk, RootState } from "../reduxStore";
 import { selectStoreIndex } from "../stores/storeSelectors";
 import { showUndoToast } from "../toast/toastSlice";
-import {
-  commitAdditions,
-  createUnmergeCommand,
-  type ItemInput,
-} from "./addItemsThunk";
+import { addItems, commitAdditions, type ItemInput } from "./addItemsThunk";
 import { updateItem } from "./editItemThunks";
 
-function showMergeToast(merge: Additions["merges"][number]): AppThunk {
-  return (dispatch) => {
-    const { item } = merge;
-    const amountText =
-      formatAmount(item, getLocales()[0].decimalSeparator ?? ".") || "1";
-    dispatch(
-      showUndoToast(
-        `${item.name} was on the list. Now ${amountText}.`,
-        createUnmergeCommand(merge),
-      ),
-    );
-  };
+function describeMerge(item: Item): string {
+  const amountText =
+    formatAmount(item, getLocales()[0].decimalSeparator ?? ".") || "1";
+  return `${item.name} was on the list. Now ${amountText}.`;
 }
 
 /** Returns the new item, or the open duplicate that the input merged into. */
@@ -42,40 +32,69 @@ export function addItem(
     const additions = dispatch(commitAdditions(listId, [input]));
     if (!additions.ok) return additions;
 
-    const [merge] = additions.value.merges;
-    if (merge) dispatch(showMergeToast(merge));
-    const item = merge?.item ?? additions.value.createdItems[0];
+    const { createdItems, mergedItems, undoCommand } = additions.value;
+    const [item] = [...createdItems, ...mergedItems];
     if (!item) throw new Error(`Adding "${input.name}" produced no item`);
+    if (mergedItems.length > 0)
+      dispatch(showUndoToast(describeMerge(item), undoCommand));
     return createSuccess(item);
   };
 }
 
-/** Adds `name` with its remembered amount, store and product; `fallbackStoreId` applies when it has no store. */
+function selectRememberedInput(
+  state: RootState,
+  listId: string,
+  entry: HistoryEntry,
+  fallbackStoreId: string | undefined,
+): ItemInput {
+  const { stores } = selectStoreIndex(state, listId);
+  const { barcode } = entry;
+  const isLinked = barcode !== null && !selectIsProductRejected(state, barcode);
+  return {
+    name: entry.displayName,
+    quantity: entry.lastQuantity,
+    unit: entry.lastUnit,
+    storeId:
+      findStoreByName(stores, entry.lastStoreName)?.id ?? fallbackStoreId,
+    barcode,
+    productId: isLinked ? barcode : null,
+  };
+}
+
+/**
+ * Adds `name` with its remembered amount, store and product. `fallbackStoreId`
+ * applies when it has no store, and `amount` overrides the remembered one.
+ */
 export function addRememberedItem(
   listId: string,
   name: string,
   fallbackStoreId?: string,
+  amount?: Amount,
 ): AppThunk<Result<Item>> {
   return (dispatch, getState) => {
     const entry = findHistoryEntry(getState().history, name);
-    if (!entry)
-      return dispatch(addItem(listId, { name, storeId: fallbackStoreId }));
+    const input = entry
+      ? selectRememberedInput(getState(), listId, entry, fallbackStoreId)
+      : { name, storeId: fallbackStoreId };
+    return dispatch(addItem(listId, { ...input, ...amount }));
+  };
+}
 
-    const { stores } = selectStoreIndex(getState(), listId);
-    const { barcode } = entry;
-    const isLinked =
-      barcode !== null && !selectIsProductRejected(getState(), barcode);
-    return dispatch(
-      addItem(listId, {
-        name: entry.displayName,
-        quantity: entry.lastQuantity,
-        unit: entry.lastUnit,
-        storeId:
-          findStoreByName(stores, entry.lastStoreName)?.id ?? fallbackStoreId,
-        barcode,
-        productId: isLinked ? barcode : null,
-      }),
-    );
+/** Adds the remembered `names` with one Undo. It skips those that are open, so a double tap adds nothing twice. */
+export function addUsualItems(
+  listId: string,
+  names: string[],
+  fallbackStoreId?: string,
+): AppThunk<Result<Item[]>> {
+  return (dispatch, getState) => {
+    const state = getState();
+    const openNameKeys = selectOpenNameKeys(state, listId);
+    const inputs = [...findHistoryEntries(state.history, names).values()]
+      .filter((entry) => !openNameKeys.has(entry.nameKey))
+      .map((entry) =>
+        selectRememberedInput(state, listId, entry, fallbackStoreId),
+      );
+    return dispatch(addItems(listId, inputs));
   };
 }
 

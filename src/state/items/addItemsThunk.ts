@@ -1,17 +1,20 @@
+import type { ItemUse } from "@domain/history/history";
 import { createHistorySnapshot } from "@domain/history/historySnapshot";
+import { getWalkingRanks } from "@domain/history/purchases";
 import { createItemDraft, getItemFields } from "@domain/items/item";
 import { type Additions, planAdditions } from "@domain/items/planAdditions";
 import type { Item, ItemDraft } from "@domain/items/types";
 import { pickChangedFields } from "@domain/records/editRecord";
 import { createTombstone } from "@domain/records/tombstone";
 import { createFailure, createSuccess, type Result } from "@domain/result";
-import { findStoreById } from "@domain/stores/storeIndex";
+import { findStoreById, type StoreIndex } from "@domain/stores/storeIndex";
 import { formatCount } from "@domain/text/formatCount";
 import { parseItemName } from "@domain/text/parseText";
+import { positionNewItems } from "@domain/walkingOrder/positionNewItems";
 
 import { createEditContext } from "../editContext";
-import { addToHistory } from "../history/historyThunks";
-import { selectList } from "../lists/listSelectors";
+import { addToHistory, learnFromDoneItems } from "../history/historyThunks";
+import { selectItems, selectList } from "../lists/listSelectors";
 import { commitListChanges, LIST_DELETED_MESSAGE } from "../lists/listThunks";
 import type { AppThunk } from "../reduxStore";
 import { selectStoreIndex } from "../stores/storeSelectors";
@@ -23,11 +26,40 @@ export type ItemInput = Partial<ItemDraft> & {
   checked?: boolean;
 };
 
+type CommittedAdditions = {
+  createdItems: Item[];
+  mergedItems: Item[];
+  /** Reverts the list and the history. */
+  undoCommand: ToastCommand;
+};
+
+function getItemUse(
+  input: ItemInput,
+  item: Item,
+  storeIndex: StoreIndex,
+): ItemUse {
+  const storeName = findStoreById(storeIndex, item.storeId)?.name ?? null;
+  return {
+    name: item.name,
+    amount: input.quantity === undefined ? undefined : createItemDraft(input),
+    storeName: input.storeId === undefined ? undefined : storeName,
+    barcode: input.barcode ?? undefined,
+  };
+}
+
+function createUnmergeCommand({
+  item,
+  itemBeforeMerge,
+}: Additions["merges"][number]): ToastCommand {
+  const fields = pickChangedFields(item, getItemFields(itemBeforeMerge));
+  return { type: "updateItem", listId: item.listId, item, fields };
+}
+
 /** Adds all of `inputs`, or none, in one list change and one history change. Shows no toast. */
 export function commitAdditions(
   listId: string,
   inputs: ItemInput[],
-): AppThunk<Result<Additions>> {
+): AppThunk<Result<CommittedAdditions>> {
   return (dispatch, getState) => {
     const list = selectList(getState(), listId);
     if (!list) return createFailure(LIST_DELETED_MESSAGE);
@@ -44,37 +76,42 @@ export function commitAdditions(
     const additions = planAdditions(list, drafts, storeIndex, context);
     if (!additions.ok) return additions;
 
-    const { resultItems, createdItems, merges, replacedItems } =
-      additions.value;
-    const items = [
-      ...replacedItems.map((item) => createTombstone(item.id, context)),
-      ...merges.map((merge) => merge.item),
-      ...createdItems,
-    ];
+    dispatch(learnFromDoneItems());
+    const { history } = getState();
+    const { resultItems, merges, replacedItems } = additions.value;
+    const createdItems = positionNewItems(
+      additions.value.createdItems,
+      selectItems(getState(), listId),
+      storeIndex,
+      getWalkingRanks(history),
+    );
+    const mergedItems = merges.map((merge) => merge.item);
+    const tombstones = replacedItems.map((item) =>
+      createTombstone(item.id, context),
+    );
+    const items = [...tombstones, ...mergedItems, ...createdItems];
     dispatch(commitListChanges(listId, { items }));
 
-    const uses = inputs.map((input, index) => {
-      const draft = createItemDraft(input);
-      const { name, storeId } = resultItems[index] ?? draft;
-      const storeName = findStoreById(storeIndex, storeId)?.name ?? null;
-      return {
-        name,
-        amount: input.quantity === undefined ? undefined : draft,
-        storeName: input.storeId === undefined ? undefined : storeName,
-        barcode: draft.barcode ?? undefined,
-      };
-    });
+    const uses = resultItems.map((item, index) =>
+      getItemUse(inputs[index] ?? item, item, storeIndex),
+    );
     dispatch(addToHistory(...uses));
-    return additions;
-  };
-}
 
-export function createUnmergeCommand({
-  item,
-  itemBeforeMerge,
-}: Additions["merges"][number]): ToastCommand {
-  const fields = pickChangedFields(item, getItemFields(itemBeforeMerge));
-  return { type: "updateItem", listId: item.listId, item, fields };
+    const snapshot = createHistorySnapshot(
+      history,
+      uses.map((use) => use.name),
+    );
+    const undoCommand: ToastCommand = {
+      type: "sequence",
+      commands: [
+        { type: "deleteItems", listId, items: createdItems },
+        ...merges.map(createUnmergeCommand),
+        { type: "restoreItems", listId, items: replacedItems },
+        { type: "restoreHistory", snapshot },
+      ],
+    };
+    return createSuccess({ createdItems, mergedItems, undoCommand });
+  };
 }
 
 /**
@@ -88,24 +125,16 @@ export function addItems(
 ): AppThunk<Result<Item[]>> {
   return (dispatch, getState) => {
     if (inputs.length === 0) return createSuccess([]);
-    const { history } = getState();
     const additions = dispatch(commitAdditions(listId, inputs));
     if (!additions.ok) return additions;
 
-    const { createdItems, merges, replacedItems } = additions.value;
-    const items = [...createdItems, ...merges.map((merge) => merge.item)];
-    const snapshot = createHistorySnapshot(
-      history,
-      items.map((item) => item.name),
-    );
+    const { createdItems, mergedItems, undoCommand } = additions.value;
+    const items = [...createdItems, ...mergedItems];
     dispatch(
       showUndoToast(`${formatCount(items.length, "item")} added`, {
         type: "sequence",
         commands: [
-          { type: "deleteItems", listId, items: createdItems },
-          ...merges.map(createUnmergeCommand),
-          { type: "restoreItems", listId, items: replacedItems },
-          { type: "restoreHistory", snapshot },
+          undoCommand,
           { type: "deleteStores", storeIds: createdStoreIds },
         ],
       }),

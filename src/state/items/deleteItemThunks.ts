@@ -6,6 +6,7 @@ import { createTombstone } from "@domain/records/tombstone";
 import { formatCount } from "@domain/text/formatCount";
 
 import { createEditContext } from "../editContext";
+import { learnFromDoneItems } from "../history/historyThunks";
 import {
   type ItemReference,
   selectItem,
@@ -17,6 +18,7 @@ import { showUndoToast, toastShown } from "../toast/toastSlice";
 
 export function commitDeletions(listId: string, items: Item[]): AppThunk {
   return (dispatch) => {
+    if (items.some((item) => item.checked)) dispatch(learnFromDoneItems());
     const context = dispatch(createEditContext());
     const tombstones = items.map((item) => createTombstone(item.id, context));
     dispatch(commitListChanges(listId, { items: tombstones }));

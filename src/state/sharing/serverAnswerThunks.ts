@@ -1,4 +1,4 @@
-import { recordItemUse } from "@domain/history/history";
+import { recordPurchases } from "@domain/history/purchases";
 import type { ShoppingList } from "@domain/lists/types";
 import { getNextSortIndex } from "@domain/records/sortOrder";
 import {
@@ -11,17 +11,23 @@ import {
   findOverriddenItems,
   findPartnerItems,
   getPartnerItemUse,
+  inferMissedCheckOffs,
 } from "@domain/sharing/remoteChanges";
 import type { ChangesPage, Role, SharedHeader } from "@domain/sharing/types";
 
 import { createEditContext } from "../editContext";
-import { historyChanged } from "../history/historySlice";
+import {
+  addToHistory,
+  learnFromItems,
+  transformHistory,
+} from "../history/historyThunks";
 import { selectSortedLists, selectStoredList } from "../lists/listSelectors";
 import { listRemoved } from "../lists/listsSlice";
 import { saveList, transformList } from "../lists/listThunks";
 import type { AppThunk } from "../reduxStore";
 import { selectStoreIndex } from "../stores/storeSelectors";
 import { showAddAgainToast } from "../toast/toastSlice";
+import { selectUserId } from "./sharingSlice";
 
 /** Returns this device's copy of the list, or a new empty one. Returns undefined for a deleted list. */
 function resolveList(header: SharedHeader): AppThunk<ShoppingList | undefined> {
@@ -44,15 +50,39 @@ function addPartnerItemsToHistory(
   current: ShoppingList,
 ): AppThunk {
   return (dispatch, getState) => {
-    const context = dispatch(createEditContext());
     const storeIndex = selectStoreIndex(getState(), current.header.id);
-    const history = findPartnerItems(previous, current, context.authorId)
-      .map((item) => getPartnerItemUse(item, storeIndex))
-      .reduce(
-        (result, use) => recordItemUse(result, use, context),
-        getState().history,
-      );
-    if (history !== getState().history) dispatch(historyChanged(history));
+    const items = findPartnerItems(previous, current, selectUserId(getState()));
+    dispatch(
+      addToHistory(...items.map((item) => getPartnerItemUse(item, storeIndex))),
+    );
+  };
+}
+
+/** Records the purchases among the items that were deleted on another device. */
+function learnFromClearedItems(
+  previous: ShoppingList,
+  current: ShoppingList,
+): AppThunk {
+  return (dispatch) => {
+    const hasDeletedItem = Object.keys(previous.items.records).some(
+      (id) => id in current.items.tombstones,
+    );
+    if (!hasDeletedItem) return;
+
+    const items = Object.values({
+      ...previous.items.records,
+      ...current.items.records,
+    });
+    dispatch(learnFromItems(items));
+    dispatch(
+      transformHistory((history, context) =>
+        recordPurchases(
+          history,
+          inferMissedCheckOffs(previous, current),
+          context,
+        ),
+      ),
+    );
   };
 }
 
@@ -81,6 +111,7 @@ export function applyChangesPage(page: ChangesPage): AppThunk {
     dispatch(saveList(current));
     if (current.items === previous.items) return;
     dispatch(addPartnerItemsToHistory(previous, current));
+    dispatch(learnFromClearedItems(previous, current));
     dispatch(reportOverriddenItems(previous, current));
   };
 }

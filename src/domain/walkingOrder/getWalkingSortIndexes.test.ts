@@ -2,7 +2,7 @@ import { buildItem } from "@test/builders";
 
 import type { Item } from "../items/types";
 import { compareBySortIndex, SORT_INDEX_STEP } from "../records/sortOrder";
-import { getWalkingSortIndex } from "./getWalkingSortIndex";
+import { getWalkingSortIndexes } from "./getWalkingSortIndexes";
 
 function buildGroup(...names: string[]) {
   return names.map((name, index) =>
@@ -19,7 +19,9 @@ function addItems(group: Item[], names: string[], ranks = buildRanks()) {
     .reduce(
       (items, name) => [
         ...items,
-        buildItem(name, { sortIndex: getWalkingSortIndex(name, items, ranks) }),
+        buildItem(name, {
+          sortIndex: getWalkingSortIndexes([name], items, ranks)[0],
+        }),
       ],
       group,
     )
@@ -95,5 +97,5 @@ test("an item goes beside two neighbours that leave no gap", () => {
     buildItem("Pizza", { sortIndex: 8 }),
   ];
 
-  expect(getWalkingSortIndex("Bread", group, buildRanks())).toBe(7);
+  expect(getWalkingSortIndexes(["Bread"], group, buildRanks())).toEqual([7]);
 });
