@@ -27,8 +27,8 @@ defineScenes({
   },
   "filling-chips-above-keyboard": async (page) => {
     await page.setViewportSize({ width: 375, height: 400 });
-    await openSampleList(page);
-    await getField(page, "Add an item").click();
+    await openEmptyList(page);
+    await getButton(page, /^Add Eggs/).click();
   },
   "filling-chips-longest": async (page) => {
     await openSampleList(page, /^W+$/, "longest");

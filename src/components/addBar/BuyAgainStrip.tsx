@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { sizes, spacing } from "@constants/theme";
 
@@ -11,6 +12,8 @@ import { BuyAgainChip } from "./BuyAgainChip";
 import { useUsualItems } from "./useUsualItems";
 
 const MAX_CHIP_COUNT = 12;
+/** With less height above the keyboard, a header line would leave no room for a row of the list. */
+const MIN_HEIGHT_FOR_HEADER = 460;
 
 type BuyAgainStripProps = {
   listId: string;
@@ -25,6 +28,9 @@ export function BuyAgainStrip({
 }: BuyAgainStripProps): ReactElement | null {
   const navigation = useNavigation();
   const usualItems = useUsualItems(listId, MAX_CHIP_COUNT);
+  const windowHeight = useWindowDimensions().height;
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const hasHeader = windowHeight - keyboardHeight >= MIN_HEIGHT_FOR_HEADER;
 
   function openBuyAgain(): void {
     Keyboard.dismiss();
@@ -32,35 +38,41 @@ export function BuyAgainStrip({
   }
 
   if (usualItems.length === 0) return null;
+  const seeAllLink = (
+    <Touchable aria-label="See all" onPress={openBuyAgain} style={styles.link}>
+      <AppText variant="caption" weight="bold" color="primary">
+        See all
+      </AppText>
+    </Touchable>
+  );
   return (
     <View style={styles.strip}>
-      <View style={styles.header}>
-        <AppText variant="caption" weight="semibold" color="mutedText">
-          Buy again
-        </AppText>
-        <Touchable
-          aria-label="See all"
-          onPress={openBuyAgain}
-          style={styles.link}
-        >
-          <AppText variant="caption" weight="bold" color="primary">
-            See all
+      {hasHeader && (
+        <View style={styles.header}>
+          <AppText variant="caption" weight="semibold" color="mutedText">
+            Buy again
           </AppText>
-        </Touchable>
+          {seeAllLink}
+        </View>
+      )}
+      <View style={[styles.chipRow, !hasHeader && styles.compactChipRow]}>
+        <View style={styles.chips}>
+          <ChipStrip>
+            {usualItems.map((usualItem) => {
+              const { name } = usualItem.suggestion;
+              return (
+                <BuyAgainChip
+                  key={name}
+                  {...usualItem}
+                  onAdd={() => onAdd(name)}
+                  onForget={() => onForget(name)}
+                />
+              );
+            })}
+          </ChipStrip>
+        </View>
+        {!hasHeader && seeAllLink}
       </View>
-      <ChipStrip>
-        {usualItems.map((usualItem) => {
-          const { name } = usualItem.suggestion;
-          return (
-            <BuyAgainChip
-              key={name}
-              {...usualItem}
-              onAdd={() => onAdd(name)}
-              onForget={() => onForget(name)}
-            />
-          );
-        })}
-      </ChipStrip>
     </View>
   );
 }
@@ -79,6 +91,9 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     paddingLeft: spacing.lg + spacing.xs,
   },
+  chipRow: { flexDirection: "row" },
+  compactChipRow: { paddingTop: spacing.sm },
+  chips: { flex: 1 },
   link: {
     justifyContent: "center",
     minHeight: sizes.touchTarget,

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { PixelRatio, View } from "react-native";
 
 import { radii, spacing } from "@constants/theme";
 import { useAnnouncement } from "@hooks/useAnnouncement";
@@ -9,6 +9,9 @@ import { useAppDispatch } from "@state/hooks";
 
 import { Button } from "../buttons/Button";
 import { AppText } from "../typography/AppText";
+
+/** The buttons wrap below the question when they would leave it less than this width. */
+const MIN_QUESTION_WIDTH = 100;
 
 type ForgetPromptProps = { name: string; onClose: () => void };
 
@@ -29,7 +32,14 @@ export function ForgetPrompt({
 
   return (
     <View style={styles.prompt}>
-      <AppText variant="label" numberOfLines={2} style={styles.question}>
+      <AppText
+        variant="label"
+        numberOfLines={2}
+        style={[
+          styles.question,
+          { flexBasis: MIN_QUESTION_WIDTH * PixelRatio.getFontScale() },
+        ]}
+      >
         {question}
       </AppText>
       <View style={styles.buttons}>
@@ -52,6 +62,6 @@ const themedStyles = createThemedStyles((colors) => ({
     borderRadius: radii.card,
     backgroundColor: colors.accentTint,
   },
-  question: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
+  question: { flexGrow: 1, flexShrink: 1, marginVertical: spacing.xs },
   buttons: { flexDirection: "row" },
 }));

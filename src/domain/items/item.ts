@@ -5,6 +5,7 @@ import {
   stampFields,
 } from "../records/editRecord";
 import type { EditContext } from "../records/types";
+import { formatCount } from "../text/formatCount";
 import type { Item, ItemDraft, ItemFields } from "./types";
 
 /** Each pair is stamped together, so that a merge never combines halves of two edits. */
@@ -67,4 +68,12 @@ export function editItem(
     { ...changedFields, modifiedBy: context.authorId },
     context,
   );
+}
+
+/** Returns the name of a single item, else a count such as "3 items". */
+export function describeItems(items: Item[]): string {
+  const [item] = items;
+  return item && items.length === 1
+    ? item.name
+    : formatCount(items.length, "item");
 }

@@ -1,10 +1,10 @@
 import type { ItemUse } from "../history/history";
 import type { CheckOff } from "../history/purchases";
+import { describeItems } from "../items/item";
 import type { Item } from "../items/types";
 import type { ShoppingList } from "../lists/types";
 import { DEFAULT_AMOUNT } from "../quantity/types";
 import { findStoreById, type StoreIndex } from "../stores/storeIndex";
-import { formatCount } from "../text/formatCount";
 import { findParticipant } from "./membership";
 
 const REMEMBERED_FIELDS = ["name", "quantity", "unit", "storeId"] as const;
@@ -101,7 +101,5 @@ export function describeItemChange(
     const authorId = list.items.tombstones[id]?.deletedBy ?? modifiedBy;
     return findParticipant(list, authorId)?.displayName ?? "Someone";
   });
-  const itemText =
-    items.length === 1 ? items[0]?.name : formatCount(items.length, "item");
-  return `${[...new Set(authorNames)].join(" and ")} ${verb} ${itemText}`;
+  return `${[...new Set(authorNames)].join(" and ")} ${verb} ${describeItems(items)}`;
 }

@@ -1,14 +1,17 @@
 import type { ItemUse } from "@domain/history/history";
 import { createHistorySnapshot } from "@domain/history/historySnapshot";
 import { getWalkingRanks } from "@domain/history/purchases";
-import { createItemDraft, getItemFields } from "@domain/items/item";
+import {
+  createItemDraft,
+  describeItems,
+  getItemFields,
+} from "@domain/items/item";
 import { type Additions, planAdditions } from "@domain/items/planAdditions";
 import type { Item, ItemDraft } from "@domain/items/types";
 import { pickChangedFields } from "@domain/records/editRecord";
 import { createTombstone } from "@domain/records/tombstone";
 import { createFailure, createSuccess, type Result } from "@domain/result";
 import { findStoreById, type StoreIndex } from "@domain/stores/storeIndex";
-import { formatCount } from "@domain/text/formatCount";
 import { parseItemName } from "@domain/text/parseText";
 import { positionNewItems } from "@domain/walkingOrder/positionNewItems";
 
@@ -131,7 +134,7 @@ export function addItems(
     const { createdItems, mergedItems, undoCommand } = additions.value;
     const items = [...createdItems, ...mergedItems];
     dispatch(
-      showUndoToast(`${formatCount(items.length, "item")} added`, {
+      showUndoToast(`${describeItems(items)} added`, {
         type: "sequence",
         commands: [
           undoCommand,
