@@ -86,14 +86,12 @@ export function saveEntries(
   );
   const isKept = (entry: { nameKey: string }): boolean =>
     !replacedEntries.has(entry.nameKey);
-  const savedEntries = entries.map((entry) => ({
-    ...entry,
-    version: createEntryVersion(
-      history,
-      replacedEntries.get(entry.nameKey),
-      context,
-    ),
-  }));
+  const savedEntries = entries.map((entry) => {
+    const replacedEntry = replacedEntries.get(entry.nameKey);
+    const version = createEntryVersion(history, replacedEntry, context);
+    // In V8, adding `version` in a spread makes every later scan of the entries several times slower.
+    return Object.assign({}, entry, { version });
+  });
   return {
     ...history,
     entries: [...savedEntries, ...history.entries.filter(isKept)]

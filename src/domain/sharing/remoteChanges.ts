@@ -78,14 +78,19 @@ export function inferMissedCheckOffs(
   });
 }
 
-/** A default amount or a missing store, as from a bare Return, keeps the remembered value. */
-export function getPartnerItemUse(item: Item, storeIndex: StoreIndex): ItemUse {
-  const hasDefaultAmount =
-    item.quantity === DEFAULT_AMOUNT.quantity &&
-    item.unit === DEFAULT_AMOUNT.unit;
+/** A default amount that no edit produced, or a missing store, as from a bare Return, keeps the remembered value. */
+export function getPartnerItemUse(
+  item: Item,
+  previousItem: Item | undefined,
+  storeIndex: StoreIndex,
+): ItemUse {
+  const isAmountUnset = [item, previousItem ?? item].every(
+    ({ quantity, unit }) =>
+      quantity === DEFAULT_AMOUNT.quantity && unit === DEFAULT_AMOUNT.unit,
+  );
   return {
     name: item.name,
-    amount: hasDefaultAmount ? undefined : item,
+    amount: isAmountUnset ? undefined : item,
     storeName: findStoreById(storeIndex, item.storeId)?.name,
     barcode: item.productId ?? undefined,
   };

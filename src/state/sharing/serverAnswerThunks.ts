@@ -53,7 +53,11 @@ function addPartnerItemsToHistory(
     const storeIndex = selectStoreIndex(getState(), current.header.id);
     const items = findPartnerItems(previous, current, selectUserId(getState()));
     dispatch(
-      addToHistory(...items.map((item) => getPartnerItemUse(item, storeIndex))),
+      addToHistory(
+        ...items.map((item) =>
+          getPartnerItemUse(item, previous.items.records[item.id], storeIndex),
+        ),
+      ),
     );
   };
 }
