@@ -1,6 +1,7 @@
 import type { ExpoConfig } from "expo/config";
 
 const APPLICATION_ID = "app.punnet";
+const ICLOUD_CONTAINER_ID = `iCloud.${APPLICATION_ID}`;
 const BRAND_COLOR = "#1B6B47";
 /** Both stores require a greater value for each upload. */
 const BUILD_NUMBER = 1;
@@ -33,9 +34,15 @@ const config: ExpoConfig = {
     appleTeamId: process.env.APPLE_TEAM_ID,
     usesAppleSignIn: true,
     associatedDomains: [`applinks:${serverHost}`],
-    // The plugin of react-native-cloud-storage would also add a public iCloud Drive container.
+    // The container stays empty. Without one, `ubiquityIdentityToken` is nil even for a signed-in user.
+    // The plugin of react-native-cloud-storage would also make it public in iCloud Drive.
     entitlements: {
-      "com.apple.developer.icloud-container-identifiers": [],
+      "com.apple.developer.icloud-container-environment": "Production",
+      "com.apple.developer.icloud-container-identifiers": [ICLOUD_CONTAINER_ID],
+      "com.apple.developer.icloud-services": ["CloudDocuments"],
+      "com.apple.developer.ubiquity-container-identifiers": [
+        ICLOUD_CONTAINER_ID,
+      ],
       "com.apple.developer.ubiquity-kvstore-identifier":
         "$(TeamIdentifierPrefix)$(CFBundleIdentifier)",
     },

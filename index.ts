@@ -8,8 +8,10 @@ import { appleIdentityProvider } from "@services/identityProvider/appleIdentityP
 import { nativePlatformDialogs } from "@services/platformDialogs/nativePlatformDialogs";
 import { createHttpProductFetcher } from "@services/productFetcher/httpProductFetcher";
 import { iCloudSyncStore } from "@services/syncStore/iCloudSyncStore";
+import { createNativeWidgetPublisher } from "@services/widgets/nativeWidgetPublisher";
 
 import { App } from "./src/App";
+import { registerBackgroundTask } from "./src/backgroundTask";
 import { createRuntime } from "./src/runtime";
 
 const runtime = createRuntime({
@@ -22,6 +24,8 @@ const runtime = createRuntime({
     Constants.expoConfig?.extra?.contact,
   ),
   syncStore: iCloudSyncStore,
+  widgetPublisher: createNativeWidgetPublisher(),
 });
 
+registerBackgroundTask(runtime);
 registerRootComponent(() => createElement(App, { runtime }));

@@ -4,12 +4,15 @@ import { DevSettings, Platform } from "react-native";
 
 import { App } from "../src/App";
 import type { Runtime } from "../src/runtime";
+import type { DevServices } from "./createDevServices";
 import { DevPanel } from "./panel/DevPanel";
 import { loadHousehold } from "./samples/loadHousehold";
 import { SAMPLES } from "./samples/samples";
 
+type DevAppProps = { runtime: Runtime; services: DevServices };
+
 /** The product plus its dev panel. The launch URL accepts `?panel=1` and `?sample=<key of SAMPLES>`. */
-export function DevApp({ runtime }: { runtime: Runtime }): ReactElement {
+export function DevApp({ runtime, services }: DevAppProps): ReactElement {
   const url = useLinkingURL();
   const [launchParameters] = useState(() =>
     url ? parse(url).queryParams : null,
@@ -37,7 +40,11 @@ export function DevApp({ runtime }: { runtime: Runtime }): ReactElement {
     <>
       <App runtime={runtime} />
       {isPanelOpen && (
-        <DevPanel runtime={runtime} onClose={() => setIsPanelOpen(false)} />
+        <DevPanel
+          runtime={runtime}
+          services={services}
+          onClose={() => setIsPanelOpen(false)}
+        />
       )}
     </>
   );

@@ -13,6 +13,7 @@ if (Platform.OS === "web") {
   installScanningShims();
 }
 
-const runtime = createRuntime(createDevServices());
+const services = createDevServices();
+const runtime = createRuntime(services);
 
-registerRootComponent(() => createElement(DevApp, { runtime }));
+registerRootComponent(() => createElement(DevApp, { runtime, services }));

@@ -9,20 +9,27 @@ import {
 import { storageLoadFailed } from "@state/storageStatus/storageStatusSlice";
 import type { StorageWriter } from "@storage/storageWriter";
 import { watchConnectivity } from "@sync/connectivity";
+import {
+  createICloudSync,
+  type ICloudCommands,
+} from "@sync/iCloud/createICloudSync";
 import { startPersistence } from "@sync/persistence";
 import { startProductQueue } from "@sync/productQueue";
 import {
   createSharing,
   type SharingCommands,
 } from "@sync/sharing/createSharing";
+import type { SharingDependencies } from "@sync/sharing/types";
+import { startWidgetUpdates, updateWidgets } from "@sync/widgetUpdates";
 
 export type Runtime = {
   reduxStore: ReduxStore;
   services: Services;
   sharing: SharingCommands;
+  iCloud: ICloudCommands;
   /** Loads the stored data and starts the background work, once. A call after a failed load retries it. */
   start: () => Promise<void>;
-  /** Starts the runtime, syncs every shared list and saves the result, with no dialog. Resolves to whether it all succeeded. */
+  /** Starts the runtime, syncs iCloud and every shared list, updates the widgets and saves, with no dialog. Resolves to whether it all succeeded. */
   syncAllData: () => Promise<boolean>;
   /** Ends all background work, as the end of the process does. */
   stop: () => void;
@@ -39,7 +46,7 @@ export function createRuntime(services: Services): Runtime {
   let startPromise: Promise<void> | undefined;
   let writer: StorageWriter | undefined;
 
-  const sharing = createSharing({
+  const dependencies: SharingDependencies = {
     dispatch: reduxStore.dispatch,
     getState: reduxStore.getState,
     services,
@@ -48,7 +55,9 @@ export function createRuntime(services: Services): Runtime {
       isReadOnly: (key) => writer?.isReadOnly(key) ?? true,
     },
     signal: abortController.signal,
-  });
+  };
+  const sharing = createSharing(dependencies);
+  const iCloud = createICloudSync(dependencies);
 
   async function startBackgroundWork(): Promise<void> {
     // The session is read first, so that the first edit has its author.
@@ -59,6 +68,12 @@ export function createRuntime(services: Services): Runtime {
       watchConnectivity(reduxStore.dispatch),
       startProductQueue(reduxStore, listeners),
       sharing.startSync(listeners),
+      iCloud.startSync(listeners),
+      startWidgetUpdates(
+        reduxStore.getState,
+        services.widgetPublisher,
+        listeners,
+      ),
     );
   }
 
@@ -75,15 +90,20 @@ export function createRuntime(services: Services): Runtime {
   async function syncAllData(): Promise<boolean> {
     await startRuntime();
     if (!writer) return false;
-    const isSynced = await sharing.syncAllLists();
+    // The first iCloud sync can add to the outboxes, and the second publishes what the server sent.
+    await iCloud.runSync();
+    const areListsSynced = await sharing.syncAllLists();
+    updateWidgets(reduxStore.getState(), services.widgetPublisher);
+    await iCloud.runSync();
     await writer.waitUntilSaved();
-    return isSynced;
+    return areListsSynced && reduxStore.getState().iCloud.status !== "failed";
   }
 
   return {
     reduxStore,
     services,
     sharing: sharing.commands,
+    iCloud: iCloud.commands,
     start: startRuntime,
     syncAllData,
     stop: () => stopCallbacks.forEach((stopCallback) => stopCallback()),

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, TextInput } from "react-native";
+import { AccessibilityInfo, Appearance, TextInput } from "react-native";
 
 const MAX_TAP_DISTANCE = 10;
 const BLUR_SUPPRESSION_MS = 200;
@@ -75,6 +75,9 @@ export function installBrowserShims(): void {
     isScreenReaderEnabled: async () => false,
     addEventListener: () => ({ remove: () => {} }),
   });
+
+  // react-native-web lacks this function, and a browser has no native views for it to change.
+  Object.assign(Appearance, { setColorScheme: () => {} });
 
   const style = document.createElement("style");
   style.textContent =

@@ -10,19 +10,30 @@ import { AppText } from "@components/typography/AppText";
 import { lightColors, spacing } from "@constants/theme";
 
 import type { Runtime } from "../../src/runtime";
+import type { DevServices } from "../createDevServices";
 import { offlineSwitch, setOfflineSwitch } from "../devNetwork";
 import { loadHousehold } from "../samples/loadHousehold";
 import { SAMPLES } from "../samples/samples";
 import { saveAccountName } from "../sharing/devSettings";
 import {
-  isTestAccountName,
+  TEST_ACCOUNT_NAMES,
   TEST_ACCOUNTS,
   type TestAccountName,
 } from "../sharing/testAccounts";
+import { WidgetPreviews } from "../widgets/WidgetPreviews";
+import { ICloudControls } from "./ICloudControls";
 
-type DevPanelProps = { runtime: Runtime; onClose: () => void };
+type DevPanelProps = {
+  runtime: Runtime;
+  services: DevServices;
+  onClose: () => void;
+};
 
-export function DevPanel({ runtime, onClose }: DevPanelProps): ReactElement {
+export function DevPanel({
+  runtime,
+  services,
+  onClose,
+}: DevPanelProps): ReactElement {
   async function eraseData(): Promise<void> {
     runtime.stop();
     await AsyncStorage.clear();
@@ -73,18 +84,20 @@ export function DevPanel({ runtime, onClose }: DevPanelProps): ReactElement {
             onPress={eraseData}
           />
         </Card>
+        <ICloudControls syncStore={services.syncStore} onClose={onClose} />
         <Card dividerInset={MENU_ROW_INSET}>
-          {Object.keys(TEST_ACCOUNTS)
-            .filter(isTestAccountName)
-            .map((name) => (
-              <MenuRow
-                key={name}
-                icon="account-switch-outline"
-                label={`Restart as ${TEST_ACCOUNTS[name].label}`}
-                onPress={() => switchAccount(name)}
-              />
-            ))}
+          {TEST_ACCOUNT_NAMES.map((name) => (
+            <MenuRow
+              key={name}
+              icon="account-switch-outline"
+              label={`Restart as ${TEST_ACCOUNTS[name].label}`}
+              onPress={() => switchAccount(name)}
+            />
+          ))}
         </Card>
+        {services.widgetPublisher.hasWidgets && (
+          <WidgetPreviews publisher={services.widgetPublisher} />
+        )}
         <Button label="Close dev panel" onPress={onClose} />
       </ScrollView>
     </Modal>

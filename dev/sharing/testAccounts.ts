@@ -17,10 +17,13 @@ export function isTestAccountName(name: unknown): name is TestAccountName {
   return typeof name === "string" && Object.hasOwn(TEST_ACCOUNTS, name);
 }
 
-/** Stands in for iCloud, Sign in with Apple and the keychain. The server's dev entry accepts the identity token. */
+export const TEST_ACCOUNT_NAMES =
+  Object.keys(TEST_ACCOUNTS).filter(isTestAccountName);
+
+/** Stands in for Sign in with Apple and the keychain. The server's dev entry accepts the identity token. */
 export function createTestAccountServices(
   getAccountName: () => Promise<TestAccountName>,
-): Pick<Services, "credentialStorage" | "identityProvider" | "syncStore"> {
+): Pick<Services, "credentialStorage" | "identityProvider"> {
   const getCredentialsKey = async (): Promise<string> =>
     `punnet-dev:credentials:${await getAccountName()}`;
   return {
@@ -35,10 +38,6 @@ export function createTestAccountServices(
     identityProvider: {
       requestIdentityToken: async (nonce) =>
         `test:${await getAccountName()}:${nonce}`,
-    },
-    syncStore: {
-      getAccountStatus: async () =>
-        TEST_ACCOUNTS[await getAccountName()].accountStatus,
     },
   };
 }

@@ -6,6 +6,7 @@ import plist from "@expo/plist";
 import { IOSConfig } from "expo/config-plugins";
 
 const WIDGET_TARGET = "ExpoWidgetsTarget";
+const ICLOUD_CONTAINER_ID = "iCloud.app.punnet";
 const APP_GROUP_ID = "group.app.punnet";
 const APP_GROUP_ENTITLEMENT = {
   "com.apple.security.application-groups": [APP_GROUP_ID],
@@ -27,7 +28,10 @@ function checkEntitlements(projectDirectory: string, serverHost: string): void {
     ...APP_GROUP_ENTITLEMENT,
     "com.apple.developer.applesignin": ["Default"],
     "com.apple.developer.associated-domains": [`applinks:${serverHost}`],
-    "com.apple.developer.icloud-container-identifiers": [],
+    "com.apple.developer.icloud-container-environment": "Production",
+    "com.apple.developer.icloud-container-identifiers": [ICLOUD_CONTAINER_ID],
+    "com.apple.developer.icloud-services": ["CloudDocuments"],
+    "com.apple.developer.ubiquity-container-identifiers": [ICLOUD_CONTAINER_ID],
     "com.apple.developer.ubiquity-kvstore-identifier":
       "$(TeamIdentifierPrefix)$(CFBundleIdentifier)",
   });

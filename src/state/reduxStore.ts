@@ -12,6 +12,7 @@ import type { Services } from "@services/types";
 
 import { connectivitySlice } from "./connectivity/connectivitySlice";
 import { historySlice } from "./history/historySlice";
+import { iCloudSlice } from "./iCloud/iCloudSlice";
 import { listsSlice } from "./lists/listsSlice";
 import { productsSlice } from "./products/productsSlice";
 import { settingsSlice } from "./settings/settingsSlice";
@@ -23,6 +24,7 @@ import { toastSlice } from "./toast/toastSlice";
 const rootReducer = combineSlices(
   connectivitySlice,
   historySlice,
+  iCloudSlice,
   listsSlice,
   productsSlice,
   settingsSlice,

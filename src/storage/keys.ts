@@ -2,6 +2,7 @@ export const LIST_KEY_PREFIX = "punnet:list:";
 export const STORES_KEY = "punnet:stores";
 export const HISTORY_KEY = "punnet:history";
 export const SETTINGS_KEY = "punnet:settings";
+export const ICLOUD_LINK_KEY = "punnet:iCloudLink";
 export const PRODUCT_KEY_PREFIX = "punnet:product:";
 export const REJECTED_BARCODES_KEY = "punnet:rejectedBarcodes";
 

@@ -1,10 +1,7 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import type { z } from "zod";
-
 import type { ProductsByBarcode } from "@domain/products/types";
 
-import { decodeValue } from "./envelope";
 import { PRODUCT_KEY_PREFIX, REJECTED_BARCODES_KEY } from "./keys";
+import { readReplaceableValue } from "./readValue";
 import { productSchema, rejectedBarcodesSchema } from "./schemas/product";
 
 export type StoredProducts = {
@@ -13,17 +10,7 @@ export type StoredProducts = {
   rejectedBarcodes: string[];
 };
 
-/** Treats a damaged or unreadable value as absent: the next lookup or scan replaces it. */
-async function readReplaceableValue<Value>(
-  key: string,
-  schema: z.ZodType<Value>,
-): Promise<Value | undefined> {
-  const text = await AsyncStorage.getItem(key).catch(() => null);
-  if (text === null) return undefined;
-  const decoded = decodeValue(text, schema);
-  return decoded.status === "valid" ? decoded.value : undefined;
-}
-
+/** The next lookup or scan replaces a value that could not be read. */
 export async function loadProducts(
   keys: readonly string[],
 ): Promise<StoredProducts> {

@@ -35,3 +35,14 @@ export async function readValue<Value>(
     return { failure: { key, reason: "unreadable" } };
   }
 }
+
+/** Treats a damaged or unreadable value as absent, and reports no failure. */
+export async function readReplaceableValue<Value>(
+  key: string,
+  schema: z.ZodType<Value>,
+): Promise<Value | undefined> {
+  const text = await AsyncStorage.getItem(key).catch(() => null);
+  if (text === null) return undefined;
+  const decoded = decodeValue(text, schema);
+  return decoded.status === "valid" ? decoded.value : undefined;
+}

@@ -8,6 +8,7 @@ import {
   getListKey,
   getProductKey,
   HISTORY_KEY,
+  ICLOUD_LINK_KEY,
   REJECTED_BARCODES_KEY,
   SETTINGS_KEY,
   STORES_KEY,
@@ -60,6 +61,8 @@ function saveChangedValues(
     writer.writeValue(HISTORY_KEY, current.history);
   if (current.settings !== previous.settings)
     writer.writeValue(SETTINGS_KEY, current.settings);
+  if (current.iCloud.link !== previous.iCloud.link)
+    writer.writeValue(ICLOUD_LINK_KEY, current.iCloud.link);
   if (current.products !== previous.products)
     saveChangedProducts(writer, previous.products, current.products);
 }

@@ -1,5 +1,6 @@
 import { screen, within } from "@testing-library/react-native";
 
+import { createMemoryWidgetPublisher } from "@dev/widgets/memoryWidgetPublisher";
 import { ROW_MOVE_DELAY_MS } from "@hooks/useCheckOff";
 import {
   advanceTime,
@@ -12,6 +13,7 @@ import {
   renderOpenList,
   submitField,
 } from "@test/renderApp";
+import { renderLockWidget } from "@test/widgets/renderWidget";
 
 test("acceptance 1: a fresh install shows No lists yet with a Create list button", async () => {
   await renderApp();
@@ -39,13 +41,12 @@ test("acceptance 2: items appear in colour-marked groups, in store order", async
   ]);
 });
 
-test("acceptance 3: checking 1 of 4 items moves it to Done (1)", async () => {
-  await renderOpenList([
-    { name: "Milk" },
-    { name: "Eggs" },
-    { name: "Tea" },
-    { name: "Jam" },
-  ]);
+test("acceptance 3: checking 1 of 4 items moves it to Done (1), and the lock widget shows 1/4", async () => {
+  const widgetPublisher = createMemoryWidgetPublisher();
+  await renderOpenList(
+    [{ name: "Milk" }, { name: "Eggs" }, { name: "Tea" }, { name: "Jam" }],
+    { services: { widgetPublisher } },
+  );
 
   await pressCheckbox("Eggs");
   await advanceTime(ROW_MOVE_DELAY_MS);
@@ -55,6 +56,9 @@ test("acceptance 3: checking 1 of 4 items moves it to Done (1)", async () => {
   expect(
     screen.getByRole("progressbar", { name: "1 of 4 done" }),
   ).toBeOnTheScreen();
+  expect(renderLockWidget(widgetPublisher.getSnapshot()).texts).toEqual([
+    "1/4",
+  ]);
 });
 
 test("acceptance 7: a suggestion adds the remembered quantity and store", async () => {

@@ -1,4 +1,7 @@
+import { weakMapMemoize } from "@reduxjs/toolkit";
+
 import * as backendErrorModule from "@api/backend/BackendError";
+import { createMemoryCloud } from "@dev/iCloud/memoryCloud";
 import type { TestAccountName } from "@dev/sharing/testAccounts";
 import type { AppDispatch } from "@state/reduxStore";
 
@@ -7,6 +10,9 @@ import type * as DevicePlatform from "./devicePlatform";
 
 const platformsByName = new Map<string, typeof DevicePlatform>();
 const stopCallbacks: (() => void)[] = [];
+
+/** The devices of one server also share one iCloud. */
+const getCloud = weakMapMemoize((_server: FakeServer) => createMemoryCloud());
 
 /** Loads the app and the native fakes again, which gives `deviceName` its own storage and connectivity. */
 function loadPlatform(deviceName: string) {
@@ -35,14 +41,22 @@ export async function startDevice(
   const platform = loadPlatform(deviceName);
   platform.resetFakeAsyncStorage();
   platform.resetFakeNetInfo();
-  const services = platform.createTestServices(accountName, server);
+  const services = platform.createTestServices(
+    accountName,
+    server,
+    getCloud(server),
+  );
 
   const device = {
     runtime: platform.createRuntime(services),
     services,
     network: services.backendClient.network,
     storage: platform.deviceStorage,
-    setOnline: platform.setOnline,
+    syncStore: services.syncStore,
+    setOnline(isOnline: boolean) {
+      services.syncStore.setConnected(isOnline);
+      platform.setOnline(isOnline);
+    },
     get dispatch(): AppDispatch {
       return this.runtime.reduxStore.dispatch;
     },

@@ -2,10 +2,13 @@ import type { ShoppingList } from "@domain/lists/types";
 import { isTombstone } from "@domain/records/tombstone";
 import { getSharedHeader } from "@domain/sharing/buildChangeBatch";
 import { selectList } from "@state/lists/listSelectors";
+import { selectIsSignedOut } from "@state/sharing/sharingSlice";
 import { MAX_BACKOFF_MS } from "@sync/sharing/backoff";
 
+import { runICloudSyncs } from "../iCloud/startTwoPhones";
 import { runTimers } from "../sharing/runTimers";
 import { indexEntries } from "./editCommands";
+import { OTHER_ACCOUNT_NAME, restoreICloud } from "./iCloudCommands";
 import { joinList, shareList } from "./membershipCommands";
 import {
   type LoggedEdit,
@@ -20,18 +23,21 @@ async function recoverFromFaults(simulation: Simulation) {
     setFaultsEnabled(device, false);
     device.setOnline(true);
   }
+  simulation.ownerPhones.forEach(restoreICloud);
   await runTimers(MAX_REQUEST_LIFETIME_MS + MAX_BACKOFF_MS);
 
   if (
     simulation.devices.some(
-      ({ state }) => !selectList(state, simulation.listId)?.isShared,
+      ({ state }) =>
+        !selectIsSignedOut(state) &&
+        !selectList(state, simulation.listId)?.isShared,
     )
   )
     await shareList(simulation);
   for (const device of simulation.devices)
     if (!selectList(device.state, simulation.listId)?.isShared)
       await joinList(simulation, device);
-  await runTimers();
+  await runICloudSyncs();
 }
 
 function getSharedContent({ header, items, listStores }: ShoppingList) {
@@ -55,14 +61,27 @@ function isPreserved(
   });
 }
 
+function checkPrivateData({ owner, secondPhone }: Simulation) {
+  expect(secondPhone.state.stores).toEqual(owner.state.stores);
+  expect(new Set(secondPhone.state.history.entries)).toEqual(
+    new Set(owner.state.history.entries),
+  );
+  expect(owner.syncStore.cloud.getValues(OTHER_ACCOUNT_NAME).size).toBe(0);
+}
+
 export async function checkConvergence(simulation: Simulation) {
   await recoverFromFaults(simulation);
+  checkPrivateData(simulation);
   const { devices, edits, listId, owner, revokedDevices } = simulation;
   const ownerList = selectList(owner.state, listId)!;
 
   for (const device of devices) {
     const list = selectList(device.state, listId)!;
-    expect(list).toMatchObject({ isShared: true, outbox: [] });
+    expect(list).toMatchObject({
+      isShared:
+        device !== simulation.secondPhone || !selectIsSignedOut(device.state),
+      outbox: [],
+    });
     expect(getSharedContent(list)).toEqual(getSharedContent(ownerList));
   }
 

@@ -14,15 +14,14 @@ export async function shareList(simulation: Simulation) {
 }
 
 export async function joinList({ invitationUrl }: Simulation, device: Device) {
+  const profile = selectProfile(device.state);
+  if (!profile) return;
   const { sharing } = device.runtime;
   const invitation = await sharing.previewInvitation(
     unwrapResult(parseInvitationCode(invitationUrl)),
   );
   if (invitation.ok && invitation.value)
-    await sharing.joinList(
-      invitation.value,
-      selectProfile(device.state)!.displayName,
-    );
+    await sharing.joinList(invitation.value, profile.displayName);
 }
 
 /** None is awaited, so each overlaps the later steps of its schedule. */
@@ -31,8 +30,8 @@ export const MEMBERSHIP_COMMANDS = {
 
   joinList: (simulation, device) => void joinList(simulation, device),
 
-  removeParticipant({ owner, listId, revokedDevices }, device) {
-    if (device === owner) return;
+  removeParticipant({ owner, ownerPhones, listId, revokedDevices }, device) {
+    if (ownerPhones.includes(device)) return;
     revokedDevices.add(device);
     void owner.runtime.sharing.removeParticipant(
       listId,
@@ -40,10 +39,10 @@ export const MEMBERSHIP_COMMANDS = {
     );
   },
 
-  stopOrLeave({ owner, devices, listId, edits, revokedDevices }, device) {
-    if (device === owner) {
+  stopOrLeave({ ownerPhones, devices, listId, edits, revokedDevices }, device) {
+    if (ownerPhones.includes(device)) {
       for (const other of devices) revokedDevices.add(other);
-      void owner.runtime.sharing.stopSharing(listId);
+      void device.runtime.sharing.stopSharing(listId);
     } else {
       for (const edit of edits)
         if (edit.device === device) edit.precedesLeaving = true;

@@ -4,6 +4,7 @@ import { runTimers } from "../sharing/runTimers";
 import { checkConvergence } from "./checkConvergence";
 import { EDIT_COMMANDS } from "./editCommands";
 import { FAULT_COMMANDS } from "./faultCommands";
+import { ICLOUD_COMMANDS } from "./iCloudCommands";
 import { MEMBERSHIP_COMMANDS } from "./membershipCommands";
 import { type Command, createSimulation, DEVICE_COUNT } from "./simulation";
 
@@ -25,6 +26,7 @@ const COMMAND_GROUPS: { weight: number; commands: Record<string, Command> }[] =
   [
     { weight: 6, commands: EDIT_COMMANDS },
     { weight: 3, commands: FAULT_COMMANDS },
+    { weight: 2, commands: ICLOUD_COMMANDS },
     { weight: 1, commands: MEMBERSHIP_COMMANDS },
   ];
 const commandsByName: Record<string, Command> = Object.assign(
@@ -45,7 +47,7 @@ const stepArbitrary = fc.record({
 });
 
 test(
-  "three devices converge and lose no saved edit, whatever the schedule",
+  "four devices converge and lose no saved edit, whatever the schedule",
   () =>
     fc.assert(
       fc.asyncProperty(

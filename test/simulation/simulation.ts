@@ -8,18 +8,19 @@ import {
   dropRequest,
   type Transport,
 } from "../fakes/backend/backendClient";
+import { runICloudSyncs } from "../iCloud/startTwoPhones";
 import { createDelay } from "../sharing/runTimers";
 import { type Device, startDevice, stopDevices } from "../sharing/startDevice";
 import { joinByUrl, startSharedList } from "../sharing/startSharedList";
 
-export const DEVICE_COUNT = 3;
+export const DEVICE_COUNT = 4;
 export const WRITE_LATENCY_MS = 20;
 const MAX_LATENCY_MS = 2000;
 /** The longest time for which a request that its sender gave up on can still arrive. */
 export const MAX_REQUEST_LIFETIME_MS = 20_000;
 
 const HOUR_MS = 3_600_000;
-const CLOCK_OFFSETS_MS = [0, HOUR_MS, -HOUR_MS];
+const CLOCK_OFFSETS_MS = [0, HOUR_MS, -HOUR_MS, 2 * HOUR_MS];
 
 /** A record or tombstone as one edit left it. */
 export type LoggedEdit = {
@@ -66,7 +67,7 @@ export function setFaultsEnabled(
   storage.writeLatencyMs = isEnabled ? WRITE_LATENCY_MS : 0;
 }
 
-/** Starts an owner, a participant and a guest on one list, each with its own clock and an unreliable network. */
+/** Starts an owner with two phones, a participant and a guest on one list. Each phone has its own clock and an unreliable network. */
 export async function createSimulation(seed: number) {
   stopDevices();
   jest.clearAllTimers();
@@ -80,7 +81,9 @@ export async function createSimulation(seed: number) {
   ]);
   const guest = await startDevice(server, "android");
   await joinByUrl(guest, url, "Guest");
-  const devices = [alex, sam, guest];
+  const secondPhone = await startDevice(server, "alex", "second");
+  await runICloudSyncs();
+  const devices = [alex, sam, guest, secondPhone];
   for (const device of devices) setFaultsEnabled(device, true);
 
   return {
@@ -88,6 +91,9 @@ export async function createSimulation(seed: number) {
     listId,
     devices,
     owner: alex,
+    /** It gets the list through iCloud, and from the server only once a step signs it in. */
+    secondPhone,
+    ownerPhones: [alex, secondPhone],
     invitationUrl: url,
     edits: [] as LoggedEdit[],
     /** The devices that may have lost their access without knowing it yet. */

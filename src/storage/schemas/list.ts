@@ -47,12 +47,15 @@ const participantSchema = z.object({
   joinedAt: z.number(),
 });
 
-const listSchema: z.ZodType<ShoppingList> = z.object({
+export const listContentSchema = z.object({
   header: headerSchema,
   items: createCollectionSchema(itemSchema),
   listStores: createCollectionSchema(
     storeSchema.extend({ listId: z.string() }),
   ),
+});
+
+const listSchema: z.ZodType<ShoppingList> = listContentSchema.extend({
   isShared: z.boolean(),
   role: roleSchema,
   participants: z.array(participantSchema),

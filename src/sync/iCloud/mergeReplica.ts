@@ -1,0 +1,47 @@
+import { millisecondsInDay } from "date-fns/constants";
+
+import { mergeReplicaContent } from "@state/iCloud/replicaThunks";
+import { getListKey } from "@storage/keys";
+import { decodeReplica } from "@storage/replicaCodec";
+
+import type { SharingDependencies } from "../sharing/types";
+
+const MAX_IDLE_DURATION_MS = 90 * millisecondsInDay;
+
+/** What later syncs need of a replica, so that they need not decode `text` again. */
+export type ReplicaSummary = {
+  key: string;
+  text: string;
+  contentJson?: string;
+  hasNewerSchema?: boolean;
+  hasSharedLists?: boolean;
+  /** Whether it is idle, and all of its content has been merged. */
+  isRemovable?: boolean;
+};
+
+/** Merges the replica that `text` encodes. An unreadable one changes nothing. */
+export function mergeReplica(
+  { dispatch, storage }: SharingDependencies,
+  key: string,
+  text: string,
+): ReplicaSummary {
+  const decoded = decodeReplica(text);
+  if (decoded.status !== "valid")
+    return { key, text, hasNewerSchema: decoded.status === "newerSchema" };
+
+  const { content, publishedAt } = decoded.value;
+  // A list whose stored value is unreadable stays closed: edits to it could not be saved.
+  const lists = content.lists.filter(
+    ({ header }) => !storage.isReadOnly(getListKey(header.id)),
+  );
+  dispatch(mergeReplicaContent({ ...content, lists }));
+  return {
+    key,
+    text,
+    contentJson: JSON.stringify(content),
+    hasSharedLists: content.hasSharedLists,
+    isRemovable:
+      lists.length === content.lists.length &&
+      Date.now() - publishedAt > MAX_IDLE_DURATION_MS,
+  };
+}
