@@ -14,7 +14,12 @@ type MenuRowProps = {
   icon: IconName;
   label: string;
   caption?: string;
+  /** The current value of the setting that the row opens. */
+  value?: string;
   onPress: () => void;
+  hasChevron?: boolean;
+  /** When defined, the row is a radio button. */
+  isSelected?: boolean;
   isDestructive?: boolean;
   disabled?: boolean;
 };
@@ -23,13 +28,19 @@ export function MenuRow({
   icon,
   label,
   caption,
+  value,
   onPress,
+  hasChevron,
+  isSelected,
   isDestructive,
   disabled,
 }: MenuRowProps): ReactElement {
   return (
     <Touchable
+      role={isSelected === undefined ? "button" : "radio"}
       aria-label={label}
+      aria-checked={isSelected}
+      aria-valuetext={value}
       accessibilityHint={caption}
       disabled={disabled}
       onPress={onPress}
@@ -37,15 +48,32 @@ export function MenuRow({
     >
       <Icon name={icon} color={isDestructive ? "danger" : "primary"} />
       <View style={styles.text}>
-        <AppText weight="medium" color={isDestructive ? "danger" : "text"}>
-          {label}
-        </AppText>
+        <View style={styles.labelLine}>
+          <AppText
+            weight="medium"
+            color={isDestructive ? "danger" : "text"}
+            style={styles.lineText}
+          >
+            {label}
+          </AppText>
+          {value !== undefined && (
+            <AppText
+              color="mutedText"
+              numberOfLines={1}
+              style={styles.lineText}
+            >
+              {value}
+            </AppText>
+          )}
+        </View>
         {caption !== undefined && (
           <AppText variant="caption" color="mutedText">
             {caption}
           </AppText>
         )}
       </View>
+      {isSelected && <Icon name="check-bold" size={20} color="primary" />}
+      {hasChevron && <Icon name="chevron-right" size={20} color="mutedText" />}
     </Touchable>
   );
 }
@@ -60,4 +88,11 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   text: { flex: 1 },
+  labelLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
+  lineText: { maxWidth: "100%" },
 });

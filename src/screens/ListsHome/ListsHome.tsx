@@ -5,6 +5,8 @@ import { Button } from "@components/buttons/Button";
 import { ButtonRow } from "@components/buttons/ButtonRow";
 import { IconButton } from "@components/buttons/IconButton";
 import { EmptyState } from "@components/feedback/EmptyState";
+import { ICloudPromptBanner } from "@components/iCloud/ICloudPromptBanner";
+import { ICloudPromptSheet } from "@components/iCloud/ICloudPromptSheet";
 import { ScreenFrame } from "@components/layout/ScreenFrame";
 import { TopBar } from "@components/layout/TopBar";
 import { DeleteListSheet } from "@components/lists/DeleteListSheet";
@@ -16,6 +18,7 @@ import { SessionBanner } from "@components/sharing/SessionBanner";
 import { AppText } from "@components/typography/AppText";
 import type { RootScreenProps } from "@constants/navigation";
 import { spacing } from "@constants/theme";
+import type { ICloudPrompt } from "@domain/iCloud/types";
 import type { ShoppingList } from "@domain/lists/types";
 import { useAppSelector } from "@state/hooks";
 import { selectSortedLists } from "@state/lists/listSelectors";
@@ -25,7 +28,7 @@ import { ListRow } from "./components/ListRow";
 import { RecentListChips } from "./components/RecentListChips";
 
 type OpenSheet =
-  | { type: "create" | "join" }
+  | { type: "create" | "join" | ICloudPrompt }
   | { type: "edit" | "delete" | "leave"; list: ShoppingList };
 
 export function ListsHome({
@@ -45,6 +48,9 @@ export function ListsHome({
         return <ListEditorSheet onClose={closeSheet} />;
       case "join":
         return <JoinSheet onClose={closeSheet} />;
+      case "accountChange":
+      case "signIn":
+        return <ICloudPromptSheet prompt={sheet.type} onClose={closeSheet} />;
       case "edit":
         return (
           <ListEditorSheet header={sheet.list.header} onClose={closeSheet} />
@@ -72,11 +78,18 @@ export function ListsHome({
     <ScreenFrame sheet={openSheet && renderSheet(openSheet)}>
       <TopBar
         actions={
-          <IconButton
-            icon="storefront-outline"
-            label="Stores"
-            onPress={() => navigation.navigate("Stores")}
-          />
+          <>
+            <IconButton
+              icon="storefront-outline"
+              label="Stores"
+              onPress={() => navigation.navigate("Stores")}
+            />
+            <IconButton
+              icon="cog-outline"
+              label="Settings"
+              onPress={() => navigation.navigate("Settings")}
+            />
+          </>
         }
       >
         <AppText role="heading" variant="title">
@@ -85,6 +98,7 @@ export function ListsHome({
       </TopBar>
       <StorageBanner />
       {lists.some((list) => list.isShared) && <SessionBanner />}
+      <ICloudPromptBanner onOpen={(type) => setOpenSheet({ type })} />
       {lists.length > 1 && <RecentListChips onOpen={openList} />}
       <View style={styles.body}>
         {lists.length === 0 ? (
