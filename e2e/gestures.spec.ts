@@ -2,7 +2,9 @@ import {
   dragRow,
   getButton,
   getCheckbox,
+  getField,
   openSampleList,
+  openTrip,
   readItemNames,
   swipeLeft,
 } from "./support/actions";
@@ -43,6 +45,30 @@ test("a swiped item is deleted", async ({ page }) => {
   await getButton(page, "Delete").click();
 
   await expect(getCheckbox(page, "Avocados")).toBeHidden();
+});
+
+test("a swiped item moves to another store in two taps", async ({ page }) => {
+  await openSampleList(page);
+  await openTrip(page);
+
+  await swipeLeft(page, getCheckbox(page, "Avocados"));
+  await getButton(page, "Not here").click();
+  await page.getByRole("radio", { name: "Bakery" }).click();
+
+  await expect(page.getByText("Avocados moved to Bakery")).toBeVisible();
+  await expect(page.getByText("4 left · Weekly shop")).toBeVisible();
+});
+
+test("a long press in shopping mode edits and does not check off", async ({
+  page,
+}) => {
+  await openSampleList(page);
+  await openTrip(page);
+
+  await getCheckbox(page, "Milk").click({ delay: 900 });
+
+  await expect(getField(page, "Item name")).toHaveValue("Milk");
+  await expect(page.getByText("5 left · Weekly shop")).toBeAttached();
 });
 
 test("a swiped list opens its editor", async ({ page }) => {

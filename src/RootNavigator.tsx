@@ -2,6 +2,7 @@ import {
   DefaultTheme,
   type LinkingOptions,
   NavigationContainer,
+  useNavigationContainerRef,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
@@ -19,6 +20,8 @@ import { Scanner } from "@screens/Scanner/Scanner";
 import { Settings } from "@screens/Settings/Settings";
 import { ShoppingMode } from "@screens/ShoppingMode/ShoppingMode";
 import { Stores } from "@screens/Stores/Stores";
+import { useAppDispatch } from "@state/hooks";
+import { consumeActiveTrip } from "@state/trips/tripThunks";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -34,6 +37,8 @@ const linkingConfig: LinkingOptions<RootStackParamList>["config"] = {
 };
 
 export function RootNavigator(): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const { backendClient } = useServices();
   const linking = {
     prefixes: ["punnet://", backendClient.baseUrl],
@@ -45,8 +50,31 @@ export function RootNavigator(): ReactElement {
     dark: useThemeScheme() === "dark",
     colors: { ...DefaultTheme.colors, background, primary, text },
   };
+
+  // An `initialState` would override a deep link, so the trip is restored once linking has resolved.
+  function restoreTrip(): void {
+    const trip = dispatch(consumeActiveTrip());
+    if (!trip || navigationRef.getCurrentRoute()?.name !== "ListsHome") return;
+    const { listId, storeId } = trip;
+    navigationRef.resetRoot({
+      routes: [
+        { name: "ListsHome" },
+        { name: "ListDetail", params: { listId } },
+        {
+          name: "ShoppingMode",
+          params: { listId, storeId: storeId ?? undefined },
+        },
+      ],
+    });
+  }
+
   return (
-    <NavigationContainer linking={linking} theme={theme}>
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={theme}
+      onReady={restoreTrip}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false, title: "Punnet" }}>
         <Stack.Screen name="ListsHome" component={ListsHome} />
         <Stack.Screen name="ListDetail" component={ListDetail} />

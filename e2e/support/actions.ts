@@ -60,3 +60,20 @@ export async function swipeLeft(page: Page, row: Locator): Promise<void> {
   await page.mouse.move(x - 140, y, { steps: 12 });
   await page.mouse.up();
 }
+
+export async function openTrip(
+  page: Page,
+  storeName = "Market",
+): Promise<void> {
+  await getButton(page, `Shop ${storeName}`).click();
+  await getButton(page, /^Finish/).waitFor();
+}
+
+/** Opens "Paste a list" from the open list's menu, with `text` on the clipboard. */
+export async function pasteList(page: Page, text: string): Promise<void> {
+  await page.context().grantPermissions(["clipboard-read", "clipboard-write"]);
+  await page.evaluate((value) => navigator.clipboard.writeText(value), text);
+  await getButton(page, "List menu").click();
+  await getButton(page.getByRole("dialog"), "Paste a list").click();
+  await getButton(page, /^(Edit text|Preview)$/).waitFor();
+}

@@ -7,7 +7,7 @@ import { toggleItem } from "@state/items/editItemThunks";
 
 export const ROW_MOVE_DELAY_MS = 900;
 
-type CheckOff = {
+export type CheckOff = {
   toggleChecked: (item: Item) => void;
   /** Returns the `checkedAt` that positions the item's row: its earlier value while the row is pinned. */
   getShownCheckedAt: (item: Item) => number | null;

@@ -6,7 +6,7 @@ import Animated, {
 } from "react-native-reanimated";
 import Svg, { Circle, G, Path } from "react-native-svg";
 
-import { MOTION_DURATION_MS } from "@constants/theme";
+import { type ColorName, MOTION_DURATION_MS } from "@constants/theme";
 import { useColors } from "@contexts/ThemeProvider";
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
@@ -14,8 +14,18 @@ const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 const RING = { cx: 18, cy: 18, r: 15.75, fill: "none", strokeWidth: 4.5 };
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
 
+type ProgressRingProps = {
+  fraction: number;
+  size?: number;
+  trackColor?: ColorName;
+};
+
 /** Decorative: the text beside it states the same progress. `fraction` is from 0 to 1. */
-export function ProgressRing({ fraction }: { fraction: number }): ReactElement {
+export function ProgressRing({
+  fraction,
+  size = 36,
+  trackColor = "tile",
+}: ProgressRingProps): ReactElement {
   const colors = useColors();
   const animatedProps = useAnimatedProps(() => ({
     strokeDashoffset: withTiming(CIRCUMFERENCE * (1 - fraction), {
@@ -24,8 +34,8 @@ export function ProgressRing({ fraction }: { fraction: number }): ReactElement {
   }));
   return (
     <View aria-hidden>
-      <Svg width={36} height={36} viewBox="0 0 36 36">
-        <Circle {...RING} stroke={colors.tile} />
+      <Svg width={size} height={size} viewBox="0 0 36 36">
+        <Circle {...RING} stroke={colors[trackColor]} />
         <G transform="rotate(-90 18 18)" opacity={fraction === 0 ? 0 : 1}>
           <AnimatedCircle
             {...RING}

@@ -21,8 +21,15 @@ export function ItemEditorSheet({
   onClose,
 }: ItemEditorSheetProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { draft, errors, storeSelection, hasChanges, updateDraft, saveDraft } =
-    useItemForm(item);
+  const {
+    draft,
+    errors,
+    storeSelection,
+    hasChanges,
+    saveAttemptCount,
+    updateDraft,
+    saveDraft,
+  } = useItemForm(item);
 
   function handleSave(): void {
     if (saveDraft()) onClose();
@@ -37,6 +44,7 @@ export function ItemEditorSheet({
     <Sheet
       title="Edit item"
       hasUnsavedChanges={hasChanges}
+      saveAttemptCount={saveAttemptCount}
       onClose={onClose}
       actions={
         <>

@@ -3,13 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { getStoreColor, sizes, spacing } from "@constants/theme";
 import type { Item } from "@domain/items/types";
-import { describeProduct } from "@domain/products/formatProduct";
-import { formatAmount } from "@domain/quantity/formatAmount";
-import { useDecimalSeparator } from "@hooks/useDecimalSeparator";
-import { useAppDispatch, useAppSelector } from "@state/hooks";
-import { deleteItem } from "@state/items/deleteItemThunks";
+import { useAppDispatch } from "@state/hooks";
 import { moveItemByOffset } from "@state/items/moveItemThunks";
-import { selectProduct } from "@state/products/productSelectors";
 
 import { getAccessibilityActionProps } from "../buttons/accessibilityActions";
 import { DragTouchable } from "../buttons/DragTouchable";
@@ -17,19 +12,21 @@ import { Touchable } from "../buttons/Touchable";
 import { CheckMark } from "../forms/CheckMark";
 import { getCardRowCorners } from "../layout/Card";
 import { Divider } from "../layout/Divider";
-import { type SwipeAction, SwipeRow } from "../layout/SwipeRow";
+import { SwipeRow } from "../layout/SwipeRow";
 import { ItemSyncNotice } from "../sharing/ItemSyncNotice";
 import { ItemSummary } from "./ItemSummary";
+import { useItemRow } from "./useItemRow";
 
 const CHECKBOX_WIDTH = 52;
 
-type ItemRowProps = {
+export type ItemRowProps = {
   item: Item;
   colorIndex: number | undefined;
   isFirst: boolean;
   isLast: boolean;
   onToggle: (item: Item) => void;
   onEdit: (item: Item) => void;
+  onMove: (item: Item) => void;
 };
 
 export function ItemRow({
@@ -39,21 +36,14 @@ export function ItemRow({
   isLast,
   onToggle,
   onEdit,
+  onMove,
 }: ItemRowProps): ReactElement {
   const dispatch = useAppDispatch();
-  const amountText = formatAmount(item, useDecimalSeparator());
-  const productDetails = useAppSelector(
-    (state) => selectProduct(state, item.productId)?.details,
+  const { summaryProps, accessibilityText, swipeActions } = useItemRow(
+    item,
+    onMove,
   );
 
-  const swipeActions: SwipeAction[] = [
-    {
-      label: "Delete",
-      icon: "trash-can-outline",
-      isDestructive: true,
-      onPress: () => dispatch(deleteItem(item)),
-    },
-  ];
   const moveActions = [
     { label: "Move up", onPress: () => dispatch(moveItemByOffset(item, -1)) },
     { label: "Move down", onPress: () => dispatch(moveItemByOffset(item, 1)) },
@@ -76,11 +66,7 @@ export function ItemRow({
         </Touchable>
         <DragTouchable
           aria-label={`Edit ${item.name}`}
-          accessibilityValue={{
-            text: [amountText, describeProduct(productDetails), item.note]
-              .filter(Boolean)
-              .join(", "),
-          }}
+          accessibilityValue={{ text: accessibilityText }}
           isDraggable={!item.checked}
           onPress={() => onEdit(item)}
           style={styles.body}
@@ -88,11 +74,7 @@ export function ItemRow({
             item.checked ? swipeActions : [...moveActions, ...swipeActions],
           )}
         >
-          <ItemSummary
-            item={item}
-            amountText={amountText}
-            productDetails={productDetails}
-          />
+          <ItemSummary {...summaryProps} />
         </DragTouchable>
       </View>
       <ItemSyncNotice item={item} leftInset={CHECKBOX_WIDTH} />

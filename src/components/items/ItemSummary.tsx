@@ -12,11 +12,13 @@ import { ItemPicture } from "./ItemPicture";
 
 /** The amount wraps below the text when it would leave the text less than this width. */
 const MIN_TEXT_WIDTH = 88;
+const LARGE_PICTURE_SIZE = 46;
 
-type ItemSummaryProps = {
-  item: Item;
+export type ItemSummaryProps = {
+  item: Pick<Item, "name" | "note" | "checked">;
   amountText: string;
-  productDetails: ProductDetails | undefined;
+  productDetails?: ProductDetails;
+  isLarge?: boolean;
 };
 
 /** An item's picture, name, product, note and amount, in one row. */
@@ -24,12 +26,17 @@ export function ItemSummary({
   item,
   amountText,
   productDetails,
+  isLarge,
 }: ItemSummaryProps): ReactElement {
   const styles = useStyles(themedStyles);
   return (
     <View style={styles.summary}>
       <View style={item.checked && styles.checkedPicture}>
-        <ItemPicture name={item.name} imageUrl={productDetails?.thumbnailUrl} />
+        <ItemPicture
+          name={item.name}
+          imageUrl={productDetails?.thumbnailUrl}
+          size={isLarge ? LARGE_PICTURE_SIZE : undefined}
+        />
       </View>
       <View style={styles.details}>
         <View
@@ -42,7 +49,10 @@ export function ItemSummary({
             weight="medium"
             color={item.checked ? "mutedText" : "text"}
             numberOfLines={3}
-            style={item.checked && styles.checkedName}
+            style={[
+              isLarge && styles.largeName,
+              item.checked && styles.checkedName,
+            ]}
           >
             {item.name}
           </AppText>
@@ -54,8 +64,12 @@ export function ItemSummary({
           )}
         </View>
         {amountText !== "" && (
-          <View style={styles.amountPill}>
-            <AppText variant="label" style={styles.amount}>
+          <View style={[styles.amountPill, isLarge && styles.largeAmountPill]}>
+            <AppText
+              variant={isLarge ? "body" : "label"}
+              weight="semibold"
+              style={styles.amount}
+            >
               {amountText}
             </AppText>
           </View>
@@ -77,6 +91,7 @@ const themedStyles = createThemedStyles((colors) => ({
     rowGap: spacing.xs,
   },
   text: { flexGrow: 1, flexShrink: 1 },
+  largeName: { fontSize: 20, lineHeight: 25 },
   checkedName: { textDecorationLine: "line-through" },
   amountPill: {
     maxWidth: "100%",
@@ -85,5 +100,6 @@ const themedStyles = createThemedStyles((colors) => ({
     borderRadius: radii.card,
     backgroundColor: colors.tile,
   },
+  largeAmountPill: { paddingHorizontal: spacing.md, paddingVertical: 5 },
   amount: { textAlign: "center" },
 }));

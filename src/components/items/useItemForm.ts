@@ -29,6 +29,7 @@ type ItemForm = {
   errors: { name?: string; quantity?: string; note?: string };
   storeSelection: StoreSelection;
   hasChanges: boolean;
+  saveAttemptCount: number;
   updateDraft: (values: Partial<ItemFormValues>) => void;
   /** Writes only the fields that the user changed. Returns false when the draft is invalid. */
   saveDraft: () => boolean;
@@ -39,7 +40,7 @@ export function useItemForm(item: Item): ItemForm {
   const decimalSeparator = useDecimalSeparator();
   const storeSelection = useStoreSelection(item.listId, item.storeId);
   const [initialStoreId] = useState(storeSelection.selectedStore?.id);
-  const [hasSaveAttempt, setHasSaveAttempt] = useState(false);
+  const [saveAttemptCount, setSaveAttemptCount] = useState(0);
   const { draft, changedFields, hasChanges, updateDraft } = useDraft({
     name: item.name,
     quantityText: formatQuantity(item.quantity, decimalSeparator),
@@ -52,7 +53,7 @@ export function useItemForm(item: Item): ItemForm {
   const note = parseNote(draft.note);
 
   function saveDraft(): boolean {
-    setHasSaveAttempt(true);
+    setSaveAttemptCount(saveAttemptCount + 1);
     if (!name.ok || !quantity.ok || !note.ok) return false;
     const store = storeSelection.confirmSelection();
     if (!store.ok) return false;
@@ -82,9 +83,10 @@ export function useItemForm(item: Item): ItemForm {
     Boolean(storeSelection.newStoreName);
   return {
     draft,
-    errors: hasSaveAttempt ? errors : {},
+    errors: saveAttemptCount > 0 ? errors : {},
     storeSelection,
     hasChanges: hasChanges || isStoreChanged,
+    saveAttemptCount,
     updateDraft,
     saveDraft,
   };

@@ -31,6 +31,8 @@ type SheetProps = PropsWithChildren<{
   actions?: ReactNode;
   /** When true, the user confirms before `onClose` is called. */
   hasUnsavedChanges?: boolean;
+  /** Each increment scrolls the first FieldError into view again. */
+  saveAttemptCount?: number;
   scrimOpacity?: number;
   onClose: () => void;
 }>;
@@ -43,6 +45,7 @@ export function Sheet({
   title,
   actions,
   hasUnsavedChanges = false,
+  saveAttemptCount = 0,
   scrimOpacity,
   onClose,
   children,
@@ -115,7 +118,9 @@ export function Sheet({
                 />
               </View>
             )}
-            <SheetScrollView>{children}</SheetScrollView>
+            <SheetScrollView saveAttemptCount={saveAttemptCount}>
+              {children}
+            </SheetScrollView>
             <View style={styles.footer}>
               {isConfirmingDiscard ? (
                 <DiscardPrompt

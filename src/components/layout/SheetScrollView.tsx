@@ -1,10 +1,12 @@
 import {
   type PropsWithChildren,
   type ReactElement,
+  type RefObject,
   useRef,
   useState,
 } from "react";
 import {
+  type HostInstance,
   type LayoutChangeEvent,
   StyleSheet,
   TextInput,
@@ -14,31 +16,47 @@ import { ScrollView } from "react-native-gesture-handler";
 
 import { spacing } from "@constants/theme";
 
+import { ErrorRevealContext } from "./useErrorReveal";
+
 /** A sheet's body. It scrolls only when it overflows, so that a downward drag otherwise moves the sheet. */
-export function SheetScrollView({ children }: PropsWithChildren): ReactElement {
+export function SheetScrollView({
+  saveAttemptCount,
+  children,
+}: PropsWithChildren<{ saveAttemptCount: number }>): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const isRevealPendingRef = useRef(false);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
 
-  /** The keyboard shrinks the viewport after a field has taken focus, which can hide that field. */
-  function revealFocusedInput(visibleHeight: number): void {
+  function centerView(view: HostInstance | null, visibleHeight: number): void {
     if (!contentRef.current) return;
-    TextInput.State.currentlyFocusedInput()?.measureLayout(
-      contentRef.current,
-      (_left, top, _width, height) => {
-        const offset = top + height / 2 - visibleHeight / 2;
-        scrollViewRef.current?.scrollTo({
-          y: Math.max(0, offset),
-          animated: false,
-        });
-      },
-    );
+    view?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const offset = top + height / 2 - visibleHeight / 2;
+      scrollViewRef.current?.scrollTo({
+        y: Math.max(0, offset),
+        animated: false,
+      });
+    });
+  }
+
+  /** Of the errors that ask within one frame, the first is the topmost. */
+  function revealError(errorRef: RefObject<View | null>): void {
+    if (isRevealPendingRef.current) return;
+    isRevealPendingRef.current = true;
+    requestAnimationFrame(() => {
+      isRevealPendingRef.current = false;
+      centerView(errorRef.current, viewportHeight);
+    });
   }
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     setViewportHeight(nativeEvent.layout.height);
-    revealFocusedInput(nativeEvent.layout.height);
+    // The keyboard shrinks the viewport after a field has taken focus, which can hide that field.
+    centerView(
+      TextInput.State.currentlyFocusedInput(),
+      nativeEvent.layout.height,
+    );
   }
 
   return (
@@ -51,7 +69,9 @@ export function SheetScrollView({ children }: PropsWithChildren): ReactElement {
       style={styles.scrollView}
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>
-        {children}
+        <ErrorRevealContext value={{ revealError, saveAttemptCount }}>
+          {children}
+        </ErrorRevealContext>
       </View>
     </ScrollView>
   );

@@ -7,11 +7,13 @@ import { IconButton } from "../buttons/IconButton";
 
 type TopBarProps = PropsWithChildren<{
   onBack?: () => void;
+  onClose?: () => void;
   actions?: ReactNode;
 }>;
 
 export function TopBar({
   onBack,
+  onClose,
   actions,
   children,
 }: TopBarProps): ReactElement {
@@ -20,6 +22,7 @@ export function TopBar({
       {onBack && (
         <IconButton icon="chevron-left" label="Back" onPress={onBack} />
       )}
+      {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
       <View style={styles.title}>{children}</View>
       {actions}
     </View>

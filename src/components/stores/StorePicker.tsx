@@ -1,22 +1,21 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-
-import { spacing } from "@constants/theme";
 
 import { FormSection } from "../forms/FormSection";
+import { ChipGroup } from "../layout/ChipGroup";
 import { NewStoreField } from "./NewStoreField";
 import { NewStoreChip, StoreChip } from "./StoreChip";
 import type { StoreSelection } from "./useStoreSelection";
 
+type StorePickerProps = { label?: string; selection: StoreSelection };
+
 export function StorePicker({
+  label = "Store",
   selection,
-}: {
-  selection: StoreSelection;
-}): ReactElement {
+}: StorePickerProps): ReactElement {
   return (
-    <FormSection label="Store">
+    <FormSection label={label}>
       {selection.newStoreName === null ? (
-        <View style={styles.chips}>
+        <ChipGroup>
           {[...selection.stores, undefined].map((store) => (
             <StoreChip
               key={store?.id ?? "noStore"}
@@ -26,14 +25,10 @@ export function StorePicker({
             />
           ))}
           <NewStoreChip onPress={() => selection.setNewStoreName("")} />
-        </View>
+        </ChipGroup>
       ) : (
         <NewStoreField selection={selection} />
       )}
     </FormSection>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-});

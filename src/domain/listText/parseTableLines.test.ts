@@ -94,7 +94,7 @@ test.each([
 ])("the row %j is flagged", (row, message) => {
   expect(parseListText(`Item\tQty\n${row}`, ".")[1]).toEqual({
     kind: "invalid",
-    text: row.trim(),
+    text: row.trimEnd(),
     message,
   });
 });

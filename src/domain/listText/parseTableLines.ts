@@ -8,6 +8,7 @@ import {
   isTitle,
   isTooLong,
   LINE_TOO_LONG,
+  quoteText,
   stripMarkers,
   TITLE_PREFIX,
 } from "./lineSyntax";
@@ -37,6 +38,16 @@ function splitRows(text: string, delimiter: string): string[][] {
     const row = Papa.parse<string[]>(line, options);
     return row.errors.length === 0 ? row.data : [line.split(delimiter)];
   });
+}
+
+/** The inverse of `splitRows` for one row: a flagged row is parsed again from its text. */
+function joinCells(cells: string[], delimiter: string): string {
+  return cells
+    .map((cell) =>
+      cell.includes(delimiter) || cell.includes("\n") ? quoteText(cell) : cell,
+    )
+    .join(delimiter)
+    .trimEnd();
 }
 
 function isHeaderRow(cells: string[], delimiter: string): boolean {
@@ -92,7 +103,7 @@ export function parseTableLines(
   let headerColumns: Column[] | undefined;
   return splitRows(lines.join("\n"), delimiter).flatMap(
     (row, rowIndex): PastedLine | [] => {
-      const text = row.join(delimiter).trim();
+      const text = joinCells(row, delimiter);
       if (isBlank(text)) return [];
       if (isTooLong(text)) return createItemLine(text, LINE_TOO_LONG);
 

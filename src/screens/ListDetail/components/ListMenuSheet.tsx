@@ -6,11 +6,13 @@ import { Sheet } from "@components/layout/Sheet";
 import { getListProgress } from "@domain/lists/list";
 import type { ShoppingList } from "@domain/lists/types";
 import { formatCount } from "@domain/text/formatCount";
+import { useSendAsText } from "@hooks/useSendAsText";
 import { useAppDispatch } from "@state/hooks";
 import { clearDoneItems } from "@state/items/deleteItemThunks";
 
 type ListMenuSheetProps = {
   list: ShoppingList;
+  onPaste: () => void;
   onRename: () => void;
   onDelete: () => void;
   onLeave: () => void;
@@ -19,12 +21,14 @@ type ListMenuSheetProps = {
 
 export function ListMenuSheet({
   list,
+  onPaste,
   onRename,
   onDelete,
   onLeave,
   onClose,
 }: ListMenuSheetProps): ReactElement {
   const dispatch = useAppDispatch();
+  const sendAsText = useSendAsText(list.header.id, onClose);
   const { doneCount } = getListProgress(list);
 
   function handleClearDone(): void {
@@ -34,6 +38,14 @@ export function ListMenuSheet({
 
   return (
     <Sheet title={list.header.name} onClose={onClose}>
+      <Card dividerInset={MENU_ROW_INSET}>
+        <MenuRow icon="content-paste" label="Paste a list" onPress={onPaste} />
+        <MenuRow
+          icon="message-text-outline"
+          label="Send as text"
+          onPress={sendAsText}
+        />
+      </Card>
       <Card dividerInset={MENU_ROW_INSET}>
         <MenuRow
           icon="broom"

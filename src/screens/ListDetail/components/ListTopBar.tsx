@@ -5,13 +5,13 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "@components/buttons/IconButton";
 import { ProgressBar } from "@components/feedback/ProgressBar";
 import { TopBar } from "@components/layout/TopBar";
+import { TopBarTitle } from "@components/layout/TopBarTitle";
 import { ShareButton } from "@components/sharing/ShareButton";
 import { SyncLine } from "@components/sharing/SyncLine";
 import { AppText } from "@components/typography/AppText";
 import { spacing } from "@constants/theme";
 import type { ListProgress } from "@domain/lists/list";
 import type { ShoppingList } from "@domain/lists/types";
-import { useIsNarrowScreen } from "@hooks/useIsNarrowScreen";
 
 type ListTopBarProps = {
   list: ShoppingList;
@@ -27,7 +27,6 @@ export function ListTopBar({
   onOpenMenu,
 }: ListTopBarProps): ReactElement {
   const navigation = useNavigation();
-  const isNarrowScreen = useIsNarrowScreen();
   const { openCount, doneCount, totalCount, doneFraction } = progress;
   return (
     <>
@@ -44,14 +43,7 @@ export function ListTopBar({
           </>
         }
       >
-        <AppText
-          role="heading"
-          variant="heading"
-          numberOfLines={1}
-          style={[styles.name, isNarrowScreen && styles.narrowName]}
-        >
-          {list.header.name}
-        </AppText>
+        <TopBarTitle>{list.header.name}</TopBarTitle>
         <SyncLine list={list}>
           {totalCount > 0 && (
             <AppText variant="caption" color="mutedText">
@@ -73,9 +65,6 @@ export function ListTopBar({
 }
 
 const styles = StyleSheet.create({
-  // With the caption's 18 points, the title block is as tall as the buttons beside it.
-  name: { lineHeight: 26 },
-  narrowName: { fontSize: 19 },
   progress: {
     paddingHorizontal: spacing.lg + spacing.xs,
     paddingBottom: spacing.sm,

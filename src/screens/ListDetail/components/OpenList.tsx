@@ -1,8 +1,11 @@
+import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
+import { Button } from "@components/buttons/Button";
 import { EmptyState } from "@components/feedback/EmptyState";
 import { ItemEditorSheet } from "@components/items/ItemEditorSheet";
+import { MoveItemSheet } from "@components/items/MoveItemSheet";
 import { ScreenFrame } from "@components/layout/ScreenFrame";
 import { DeleteListSheet } from "@components/lists/DeleteListSheet";
 import { LeaveListSheet } from "@components/lists/LeaveListSheet";
@@ -32,9 +35,10 @@ const AWAITING_ITEMS_TEXT = {
 
 type OpenSheet =
   | { type: "menu" | "rename" | "delete" | "leave" | "share" }
-  | { type: "item"; item: Item };
+  | { type: "item" | "move"; item: Item };
 
 export function OpenList({ list }: { list: ShoppingList }): ReactElement {
+  const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const [lastAddedItem, setLastAddedItem] = useState<Item>();
   const progress = getListProgress(list);
@@ -47,6 +51,12 @@ export function OpenList({ list }: { list: ShoppingList }): ReactElement {
     setOpenSheet(sheet);
   }
 
+  function openPasteList(): void {
+    Keyboard.dismiss();
+    setOpenSheet(null);
+    navigation.navigate("PasteList", { listId: list.header.id });
+  }
+
   function renderSheet(sheet: OpenSheet): ReactElement {
     const closeSheet = (): void => setOpenSheet(null);
     switch (sheet.type) {
@@ -54,6 +64,7 @@ export function OpenList({ list }: { list: ShoppingList }): ReactElement {
         return (
           <ListMenuSheet
             list={list}
+            onPaste={openPasteList}
             onRename={() => setOpenSheet({ type: "rename" })}
             onDelete={() => setOpenSheet({ type: "delete" })}
             onLeave={() => setOpenSheet({ type: "leave" })}
@@ -70,11 +81,14 @@ export function OpenList({ list }: { list: ShoppingList }): ReactElement {
         return <ShareSheet list={list} onClose={closeSheet} />;
       case "item":
         return <ItemEditorSheet item={sheet.item} onClose={closeSheet} />;
+      case "move":
+        return <MoveItemSheet item={sheet.item} onClose={closeSheet} />;
     }
   }
 
   const showItemEditor = (item: Item): void =>
     showSheet({ type: "item", item });
+  const showMoveSheet = (item: Item): void => showSheet({ type: "move", item });
 
   return (
     <ScreenFrame sheet={openSheet && renderSheet(openSheet)}>
@@ -90,13 +104,21 @@ export function OpenList({ list }: { list: ShoppingList }): ReactElement {
         {isEmpty ? (
           <EmptyState
             {...(isAwaitingItems ? AWAITING_ITEMS_TEXT : EMPTY_LIST_TEXT)}
-          />
+          >
+            {!isAwaitingItems && (
+              <Button
+                label="Paste a list"
+                variant="text"
+                onPress={openPasteList}
+              />
+            )}
+          </EmptyState>
         ) : (
           <ItemList
             listId={list.header.id}
-            isShared={list.isShared}
             itemToReveal={lastAddedItem}
             onEditItem={showItemEditor}
+            onMoveItem={showMoveSheet}
           />
         )}
         <ToastHost />

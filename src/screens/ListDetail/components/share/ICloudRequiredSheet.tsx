@@ -1,9 +1,12 @@
+import { useRoute } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { Button } from "@components/buttons/Button";
 import { IconMessage } from "@components/feedback/IconMessage";
 import { Sheet } from "@components/layout/Sheet";
+import type { RootScreenProps } from "@constants/navigation";
 import { useServices } from "@contexts/ServicesProvider";
+import { useSendAsText } from "@hooks/useSendAsText";
 import type { AccountStatus } from "@services/syncStore/SyncStore";
 
 type ICloudRequiredSheetProps = {
@@ -18,6 +21,8 @@ export function ICloudRequiredSheet({
   onClose,
 }: ICloudRequiredSheetProps): ReactElement {
   const { platformDialogs } = useServices();
+  const { params } = useRoute<RootScreenProps<"ListDetail">["route"]>();
+  const sendAsText = useSendAsText(params.listId, onClose);
 
   if (accountStatus === "unsupported") {
     return (
@@ -25,7 +30,12 @@ export function ICloudRequiredSheet({
         title={title}
         onClose={onClose}
         actions={
-          <Button label="OK" variant="tinted" isWide onPress={onClose} />
+          <Button
+            label="Send as text"
+            icon="message-text-outline"
+            isWide
+            onPress={sendAsText}
+          />
         }
       >
         <IconMessage

@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { Touchable } from "@components/buttons/Touchable";
-import { Icon } from "@components/media/Icon";
-import { AppText } from "@components/typography/AppText";
 import { sizes, spacing } from "@constants/theme";
+
+import { Touchable } from "../buttons/Touchable";
+import { Icon } from "../media/Icon";
+import { AppText } from "../typography/AppText";
 
 type DoneHeaderProps = {
   itemCount: number;

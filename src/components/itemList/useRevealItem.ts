@@ -3,12 +3,12 @@ import type { FlatList, FlatListProps } from "react-native";
 
 import type { Item } from "@domain/items/types";
 
-import type { Row } from "../buildRows";
+import type { Row } from "./buildRows";
 
 /** Time for a new row to be measured. */
 const LAYOUT_DELAY_MS = 120;
 
-type RevealProps = Pick<FlatListProps<Row>, "onScrollToIndexFailed"> & {
+export type RevealProps = Pick<FlatListProps<Row>, "onScrollToIndexFailed"> & {
   ref: RefObject<FlatList<Row> | null>;
 };
 

@@ -1,39 +1,53 @@
-import type { ReactElement } from "react";
+import type { ComponentType, ReactElement } from "react";
 
-import { IllustratedMessage } from "@components/feedback/IllustratedMessage";
-import { ItemRow } from "@components/items/ItemRow";
 import type { Item } from "@domain/items/types";
+import type { Store } from "@domain/stores/types";
 import { formatCount } from "@domain/text/formatCount";
 
-import type { Row } from "../buildRows";
+import { IllustratedMessage } from "../feedback/IllustratedMessage";
+import type { ItemRowProps } from "../items/ItemRow";
+import type { Row } from "./buildRows";
 import { DoneHeader } from "./DoneHeader";
 import { StoreHeader } from "./StoreHeader";
 
 type RowViewProps = {
   row: Row;
+  ItemComponent: ComponentType<ItemRowProps>;
   onToggleItem: (item: Item) => void;
   onEditItem: (item: Item) => void;
+  onMoveItem: (item: Item) => void;
+  onShop?: (store: Store | undefined) => void;
   onDoneExpandedChange: (isExpanded: boolean) => void;
 };
 
 export function RowView({
   row,
+  ItemComponent,
   onToggleItem,
   onEditItem,
+  onMoveItem,
+  onShop,
   onDoneExpandedChange,
 }: RowViewProps): ReactElement {
   switch (row.type) {
     case "storeHeader":
-      return <StoreHeader store={row.store} openCount={row.openCount} />;
+      return (
+        <StoreHeader
+          store={row.store}
+          openCount={row.openCount}
+          onShop={onShop}
+        />
+      );
     case "item":
       return (
-        <ItemRow
+        <ItemComponent
           item={row.item}
           colorIndex={row.colorIndex}
           isFirst={row.isFirst}
           isLast={row.isLast}
           onToggle={onToggleItem}
           onEdit={onEditItem}
+          onMove={onMoveItem}
         />
       );
     case "doneHeader":

@@ -1,0 +1,64 @@
+import { useState } from "react";
+import { Keyboard } from "react-native";
+import { LinearTransition } from "react-native-reanimated";
+
+import { MOTION_DURATION_MS, sizes, spacing } from "@constants/theme";
+import type { Item } from "@domain/items/types";
+import { type CheckOff, useCheckOff } from "@hooks/useCheckOff";
+import { useAppSelector } from "@state/hooks";
+import { selectList } from "@state/lists/listSelectors";
+import { selectStoreIndex } from "@state/stores/storeSelectors";
+
+import { buildRows, type Row } from "./buildRows";
+
+const LIST_PROPS = {
+  keyExtractor: (row: Row): string => row.key,
+  // Without strictMode, FlatList wraps renderItem anew on each render, which re-renders every cell.
+  strictMode: true,
+  initialNumToRender: 14,
+  windowSize: 5,
+  onScrollBeginDrag: Keyboard.dismiss,
+  keyboardShouldPersistTaps: "handled",
+  itemLayoutAnimation: LinearTransition.duration(MOTION_DURATION_MS),
+  // The bottom padding lets the last row scroll clear of a toast.
+  contentContainerStyle: {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: sizes.button + spacing.xl,
+  },
+} as const;
+
+const SHARED_LIST_PROPS = {
+  ...LIST_PROPS,
+  // A row that a partner adds or removes above the viewport must not move the visible ones.
+  maintainVisibleContentPosition: { minIndexForVisible: 0 },
+};
+
+export type ItemListProps = {
+  listId: string;
+  itemToReveal: Item | undefined;
+  onEditItem: (item: Item) => void;
+  onMoveItem: (item: Item) => void;
+};
+
+type ItemRows = CheckOff & {
+  rows: Row[];
+  listProps: typeof LIST_PROPS;
+  setIsDoneExpanded: (isExpanded: boolean) => void;
+};
+
+/** Returns the rows of `items`, which belong to list `listId`, and the props of their virtualised list. */
+export function useItemRows(listId: string, items: Item[]): ItemRows {
+  const storeIndex = useAppSelector((state) => selectStoreIndex(state, listId));
+  const isShared = useAppSelector(
+    (state) => selectList(state, listId)?.isShared,
+  );
+  const [isDoneExpanded, setIsDoneExpanded] = useState(false);
+  const { toggleChecked, getShownCheckedAt } = useCheckOff();
+  return {
+    rows: buildRows(items, storeIndex, { getShownCheckedAt, isDoneExpanded }),
+    listProps: isShared ? SHARED_LIST_PROPS : LIST_PROPS,
+    toggleChecked,
+    getShownCheckedAt,
+    setIsDoneExpanded,
+  };
+}
