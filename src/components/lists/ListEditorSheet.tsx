@@ -27,6 +27,7 @@ export function ListEditorSheet({
     icon: header?.icon ?? DEFAULT_LIST_ICON.key,
   });
   const [error, setError] = useState<string>();
+  const [saveAttemptCount, setSaveAttemptCount] = useState(0);
 
   function handleNameChange(name: string): void {
     updateDraft({ name });
@@ -34,6 +35,7 @@ export function ListEditorSheet({
   }
 
   function handleSave(): void {
+    setSaveAttemptCount(saveAttemptCount + 1);
     const result = dispatch(
       header ? updateList(header.id, changedFields) : createList(draft),
     );
@@ -45,6 +47,7 @@ export function ListEditorSheet({
     <Sheet
       title={header ? "Edit list" : "New list"}
       hasUnsavedChanges={hasChanges}
+      saveAttemptCount={saveAttemptCount}
       onClose={onClose}
       actions={
         <Button

@@ -85,6 +85,16 @@ describe("adding", () => {
 
     expect(readRows()).toContain("Buns");
   });
+
+  test("a merge into another store's item keeps its Undo", async () => {
+    const runtime = await renderTrip();
+    await pressButton("Add or scan an item");
+    await submitField("Add an item", "Bread");
+
+    await pressButton("Undo");
+
+    expect(getItem(runtime, "Bread").quantity).toBe(1);
+  });
 });
 
 describe("finishing", () => {

@@ -13,6 +13,7 @@ import { selectStoreIndex } from "../stores/storeSelectors";
 import {
   showUndoToast,
   type ToastCommand,
+  toastQueued,
   toastShown,
 } from "../toast/toastSlice";
 
@@ -33,6 +34,7 @@ export function consumeActiveTrip(): AppThunk<Trip | null> {
 export function announceHiddenAddition(
   item: Item,
   store: Store | undefined,
+  isMerged: boolean,
 ): AppThunk {
   return (dispatch, getState) => {
     const { listId } = item;
@@ -42,10 +44,12 @@ export function announceHiddenAddition(
     );
     if (!itemStore || itemStore.id === store?.id) return;
 
+    // The toast of a merge, with its Undo, is shown first.
+    const showToast = isMerged ? toastQueued : toastShown;
     const fields = { storeId: store?.id ?? null };
     dispatch(
-      toastShown({
-        message: `${item.name} added to ${itemStore.name}`,
+      showToast({
+        message: `${item.name} is listed under ${itemStore.name}`,
         action: {
           label: "Buy here",
           command: { type: "updateItem", listId, item, fields },

@@ -64,7 +64,9 @@ export function OpenTrip({
   }
 
   function handleItemAdded(item: Item): void {
-    dispatch(announceHiddenAddition(item, store));
+    // `list` is from the render before the addition.
+    const isMerged = item.id in list.items.records;
+    dispatch(announceHiddenAddition(item, store, isMerged));
     setLastAddedItem(item);
   }
 
