@@ -26,6 +26,7 @@ const PRODUCTS = {
     brands: "Ferrero",
     image_front_url: JAR_PICTURE_URL,
     nutriscore_grade: "e",
+    allergens_tags: ["en:milk", "en:nuts", "en:soybeans"],
     ingredients_text: "Sugar, palm oil, _hazelnuts_",
     nutriments: { "energy-kcal_100g": 539, sugars_100g: 56.3 },
     nutrient_levels: { sugars: "high" },
@@ -36,6 +37,8 @@ const PRODUCTS = {
     quantity: "500 g",
     image_front_url: GRANOLA_PICTURE_URL,
     nutriscore_grade: "b",
+    allergens_tags: ["en:gluten", "en:nuts"],
+    traces_tags: ["en:peanuts"],
     ingredients_text:
       "Wholegrain _oat_ flakes 68%, honey, sunflower oil, _almonds_ 6%, pumpkin seeds, dried cranberries, cinnamon.",
     nutriments: {

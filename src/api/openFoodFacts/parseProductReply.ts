@@ -7,6 +7,7 @@ import {
 } from "@domain/products/types";
 
 import { imageUrlSchema, objectSchema, textSchema } from "./fieldSchemas";
+import { parseAllergens } from "./parseAllergens";
 import { parseNutrition } from "./parseNutrition";
 import {
   getProductPageUrl,
@@ -57,6 +58,7 @@ function parseDetails(
     ingredientsText: readText(
       listLocalizedFields("ingredients_text", languageCode),
     ),
+    allergens: parseAllergens(product),
     nutrition: parseNutrition(product),
   };
 }

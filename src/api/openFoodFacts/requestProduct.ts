@@ -11,6 +11,8 @@ const UNLOCALIZED_FIELDS = [
   "image_front_small_url",
   "image_url",
   "nutriscore_grade",
+  "allergens_tags",
+  "traces_tags",
   "nutriments",
   "nutrient_levels",
   "nutrition_data_per",

@@ -17,3 +17,11 @@ export const ALLERGENS = [
 ] as const;
 
 export type Allergen = (typeof ALLERGENS)[number];
+
+/** An empty array means that the product's record names none, not that the product has none. */
+export type ProductAllergens = {
+  contained: Allergen[];
+  traces: Allergen[];
+  /** Free-text allergens and traces, which can be a regulated allergen under another name. */
+  otherNames: string[];
+};

@@ -1,3 +1,4 @@
+import type { ProductAllergens } from "../allergens/types";
 import type { LookupCodes } from "../barcodes/types";
 
 export const NUTRI_SCORE_GRADES = ["a", "b", "c", "d", "e"] as const;
@@ -46,6 +47,7 @@ export type ProductDetails = {
   nutriScore: NutriScoreGrade | "unknown";
   /** Underscores mark the allergens: see `splitIngredients`. */
   ingredientsText: string | null;
+  allergens: ProductAllergens;
   nutrition: Nutrition;
 };
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { AllergenNotice } from "@components/products/AllergenNotice";
 import { ProductHeader } from "@components/products/ProductHeader";
 import type { ProductDetails } from "@domain/products/types";
 
@@ -15,6 +16,7 @@ export function ProductFacts({
   return (
     <>
       <ProductHeader details={details} variant="page" />
+      <AllergenNotice allergens={details.allergens} />
       <IngredientsSection ingredientsText={details.ingredientsText} />
       <NutritionSection nutrition={details.nutrition} />
       <Attribution pageUrl={details.pageUrl} />

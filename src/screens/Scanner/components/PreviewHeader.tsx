@@ -5,10 +5,12 @@ import {
   ProductHeader,
   ProductHeaderSkeleton,
 } from "@components/products/ProductHeader";
+import { getAllergenAlert } from "@domain/allergens/allergenAlert";
 import { describeProduct } from "@domain/products/formatProduct";
 import type { ProductDetails } from "@domain/products/types";
 import { useAnnouncement } from "@hooks/useAnnouncement";
 import type { ProductLookup } from "@hooks/useProductLookup";
+import { useAppSelector } from "@state/hooks";
 
 import { PreviewNotice } from "./PreviewNotice";
 
@@ -21,8 +23,16 @@ const OFFLINE_MESSAGE =
   "Add it anyway. The details will fill in when you're back online.";
 
 function FoundProduct({ details }: { details: ProductDetails }): ReactElement {
+  const alertAllergens = useAppSelector(
+    (state) => state.settings.alertAllergens,
+  );
+  const allergenText =
+    alertAllergens.length > 0 &&
+    getAllergenAlert(details.allergens, alertAllergens).title;
   useAnnouncement(
-    [details.name, describeProduct(details)].filter(Boolean).join(", "),
+    [details.name, allergenText, describeProduct(details)]
+      .filter(Boolean)
+      .join(", "),
   );
   return <ProductHeader details={details} variant="card" />;
 }

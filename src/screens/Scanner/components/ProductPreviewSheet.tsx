@@ -4,6 +4,7 @@ import type { SharedValue } from "react-native-reanimated";
 import { Button } from "@components/buttons/Button";
 import { FieldError } from "@components/forms/FieldError";
 import { Sheet } from "@components/layout/Sheet";
+import { AllergenNotice } from "@components/products/AllergenNotice";
 import { useOpenProductDetail } from "@components/products/useOpenProductDetail";
 import { StorePicker } from "@components/stores/StorePicker";
 import type { Scan } from "@domain/barcodes/types";
@@ -76,6 +77,11 @@ export function ProductPreviewSheet({
         isRejected={form.isRejected}
         isOnline={isOnline}
       />
+      {lookupState !== "loading" && (
+        <AllergenNotice
+          allergens={form.isRejected ? undefined : lookup.details?.allergens}
+        />
+      )}
       <PreviewFootnote lookup={lookup} form={form} />
       {form.addError !== undefined && <FieldError message={form.addError} />}
       {form.isNameVisible && (
