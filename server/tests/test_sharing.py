@@ -42,6 +42,23 @@ def test_stopping_erases_all_but_the_id_and_owner(owner, participant, list_id, d
     assert rows == [f"({list_id},{owner.id},,0,)"]
 
 
+def test_stopping_is_refused_while_the_owner_lacks_a_change(owner, participant, list_id):
+    params = {"cursor": owner.get_cursor(list_id)}
+    participant.add_item(list_id)
+
+    response = owner.send_request("DELETE", f"/lists/{list_id}/share", params=params)
+
+    assert get_error(response) == (409, "stale_cursor")
+
+
+def test_stopping_with_the_latest_cursor_ends_the_sharing(owner, list_id):
+    params = {"cursor": owner.get_cursor(list_id)}
+
+    owner.send_request("DELETE", f"/lists/{list_id}/share", params=params)
+
+    assert owner.get_lists() == []
+
+
 def test_another_user_cannot_claim_a_stopped_list(owner, non_member, list_id):
     owner.unshare_list(list_id)
 

@@ -1,4 +1,5 @@
 import NetInfo from "@react-native-community/netinfo";
+import { AppState } from "react-native";
 
 import { connectivityChanged } from "@state/connectivity/connectivitySlice";
 import type { AppDispatch } from "@state/reduxStore";
@@ -9,10 +10,21 @@ export function watchConnectivity(dispatch: AppDispatch): () => void {
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
   let wasOnline = true;
-  return NetInfo.addEventListener(({ isConnected }) => {
+  const unsubscribe = NetInfo.addEventListener(({ isConnected }) => {
     // `isConnected` is null while the state is unknown.
     const isOnline = isConnected !== false;
     if (isOnline !== wasOnline) dispatch(connectivityChanged(isOnline));
     wasOnline = isOnline;
   });
+  // iOS sends no network events to a suspended app.
+  const appStateSubscription = AppState.addEventListener(
+    "change",
+    (appState) => {
+      if (appState === "active") void NetInfo.refresh();
+    },
+  );
+  return () => {
+    unsubscribe();
+    appStateSubscription.remove();
+  };
 }

@@ -9,6 +9,11 @@ export function setOnline(isOnline: boolean) {
   listeners.forEach((listener) => listener({ isConnected }));
 }
 
+/** Changes the network without an event, as happens while iOS has suspended the app. */
+export function setOnlineSilently(isOnline: boolean) {
+  isConnected = isOnline;
+}
+
 export function resetFakeNetInfo() {
   listeners.clear();
   isConnected = true;
@@ -17,6 +22,7 @@ export function resetFakeNetInfo() {
 export default {
   configure: jest.fn(),
   fetch: async () => ({ isConnected }),
+  refresh: async () => setOnline(isConnected),
   addEventListener(listener: Listener) {
     listeners.add(listener);
     listener({ isConnected });

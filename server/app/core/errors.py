@@ -17,6 +17,7 @@ class ErrorCode(StrEnum):
     STORE_LIMIT_REACHED = auto()
     LIST_LIMIT_REACHED = auto()
     PARTICIPANT_LIMIT_REACHED = auto()
+    STALE_CURSOR = auto()
     BODY_TOO_LARGE = auto()
     INVALID_REQUEST = auto()
     RATE_LIMITED = auto()

@@ -7,6 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.core.errors import ApiError, ErrorCode
 from app.models import ListRecord, Membership, SharedList
 from app.models.ids import generate_id
+from app.schemas.cursors import format_cursor
 from app.schemas.records import ListHeader
 from app.schemas.sharing import InvitationLink, ShareRequest
 from app.services.accounts import get_user
@@ -25,9 +26,13 @@ async def share_list(
     return create_invitation(database, list_id, public_url)
 
 
-async def unshare_list(database: AsyncSession, list_id: str, user_id: str) -> None:
+async def unshare_list(
+    database: AsyncSession, list_id: str, user_id: str, expected_cursor: str | None
+) -> None:
     """The owner stops the sharing; a participant leaves it."""
     shared_list = await lock_list(database, list_id, user_id)
+    if expected_cursor not in (None, format_cursor(shared_list.share_id, shared_list.revision)):
+        raise ApiError(ErrorCode.STALE_CURSOR, "query.cursor: the list has later changes")
     if shared_list.owner_id == user_id:
         await _stop_sharing(database, list_id)
     else:

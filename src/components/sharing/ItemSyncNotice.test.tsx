@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { addItem } from "@state/items/addItemThunks";
+import { mergeDuplicatePair } from "@state/sharing/sharingThunks";
 import { pressButton, readRows, submitField } from "@test/renderApp";
 import { renderJoinedList, runAndRender } from "@test/sharing/renderSharedList";
 import { readItemNames } from "@test/sharing/startSharedList";
@@ -33,6 +34,18 @@ test("Merge leaves one row with the sum, for everyone", async () => {
   await pressMerge();
 
   expect(getItems(alex.runtime)).toMatchObject([{ quantity: 2 }]);
+});
+
+test("a check-off that loses to a partner's Merge can be repeated from a toast", async () => {
+  const alex = await renderConcurrentAdditions();
+  await runAndRender(() => {
+    alex.dispatch(mergeDuplicatePair(getItems(alex.runtime)[0]!));
+    fireEvent.press(screen.getAllByRole("checkbox")[1]!);
+  });
+
+  await runAndRender(() => fireEvent.press(screen.getByLabelText("Check off")));
+
+  expect(readItemNames(alex)).toEqual(["Jam (done)"]);
 });
 
 test("Undo of a merge restores both rows", async () => {

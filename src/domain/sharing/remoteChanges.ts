@@ -5,13 +5,14 @@ import type { Item } from "../items/types";
 import type { ShoppingList } from "../lists/types";
 import { DEFAULT_AMOUNT } from "../quantity/types";
 import { findStoreById, type StoreIndex } from "../stores/storeIndex";
+import { getNameKey } from "../text/normalizeText";
 import { findParticipant } from "./membership";
 
 const REMEMBERED_FIELDS = ["name", "quantity", "unit", "storeId"] as const;
 /** Longer than any toast offers its Undo. */
 const MAX_UNDO_DELAY_MS = 60_000;
 
-/** Returns the open items of `previous` whose latest local edit lost to a tombstone in `current`. */
+/** Returns the items of `previous` whose latest local edit lost to a tombstone in `current`. */
 export function findOverriddenItems(
   previous: ShoppingList,
   current: ShoppingList,
@@ -22,7 +23,22 @@ export function findOverriddenItems(
   ]);
   return [...editedIds]
     .flatMap((id) => previous.items.records[id] ?? [])
-    .filter((item) => !item.checked && item.id in current.items.tombstones);
+    .filter((item) => item.id in current.items.tombstones);
+}
+
+/** Returns the open item of `current` into which a partner has merged `deletedItem`. */
+export function findMergeTarget(
+  previous: ShoppingList,
+  current: ShoppingList,
+  deletedItem: Item,
+): Item | undefined {
+  return Object.values(current.items.records).find(
+    (item) =>
+      !item.checked &&
+      item.id in previous.items.records &&
+      item !== previous.items.records[item.id] &&
+      getNameKey(item.name) === getNameKey(deletedItem.name),
+  );
 }
 
 /** Returns the items whose remembered fields someone other than `userId` has added or changed. */
@@ -99,7 +115,7 @@ export function getPartnerItemUse(
 /** Returns a sentence such as "Sam added Yeast" or "Sam and Noor removed 3 items". */
 export function describeItemChange(
   list: ShoppingList,
-  verb: "added" | "removed",
+  verb: "added" | "merged" | "removed",
   items: Item[],
 ): string {
   const authorNames = items.map(({ id, modifiedBy }) => {

@@ -28,7 +28,12 @@ export type BackendCalls = {
   deleteAccount: (token: string) => Promise<unknown>;
   getLists: (token: string) => Promise<ListSummaries>;
   shareList: (token: string, request: ShareRequest) => Promise<InvitationLink>;
-  unshareList: (token: string, listId: string) => Promise<unknown>;
+  /** With `cursor`, it is refused while the list has later changes. */
+  unshareList: (
+    token: string,
+    listId: string,
+    cursor: string | null,
+  ) => Promise<unknown>;
   removeParticipant: (
     token: string,
     listId: string,

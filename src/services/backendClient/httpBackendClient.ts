@@ -32,8 +32,10 @@ export function createHttpBackendClient(serverUrl: string): BackendClient {
       readResponse(
         sdk.shareList({ client, auth, path: { listId: body.header.id }, body }),
       ),
-    unshareList: (auth, listId) =>
-      readResponse(sdk.unshareList({ client, auth, path: { listId } })),
+    unshareList: (auth, listId, cursor) =>
+      readResponse(
+        sdk.unshareList({ client, auth, path: { listId }, query: { cursor } }),
+      ),
     removeParticipant: (auth, listId, userId) =>
       readResponse(
         sdk.removeParticipant({ client, auth, path: { listId, userId } }),

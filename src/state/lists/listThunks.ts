@@ -14,6 +14,7 @@ import { copyStoresIntoList } from "@domain/stores/copyStoresIntoList";
 import { parseListName } from "@domain/text/parseText";
 
 import { createEditContext, createNonce } from "../editContext";
+import { learnFromDoneItems } from "../history/historyThunks";
 import type { AppThunk } from "../reduxStore";
 import {
   selectList,
@@ -96,6 +97,7 @@ export function updateList(
 
 export function deleteList(listId: string): AppThunk {
   return (dispatch) => {
+    dispatch(learnFromDoneItems());
     dispatch(
       listDeleted(createTombstone(listId, dispatch(createEditContext()))),
     );

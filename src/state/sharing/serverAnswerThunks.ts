@@ -8,6 +8,7 @@ import {
 import { mergeChangesPage } from "@domain/sharing/mergeChangesPage";
 import {
   describeItemChange,
+  findMergeTarget,
   findOverriddenItems,
   findPartnerItems,
   getPartnerItemUse,
@@ -26,7 +27,7 @@ import { listRemoved } from "../lists/listsSlice";
 import { saveList, transformList } from "../lists/listThunks";
 import type { AppThunk } from "../reduxStore";
 import { selectStoreIndex } from "../stores/storeSelectors";
-import { showAddAgainToast } from "../toast/toastSlice";
+import { showAddAgainToast, showCheckOffToast } from "../toast/toastSlice";
 import { selectUserId } from "./sharingSlice";
 
 /** Returns this device's copy of the list, or a new empty one. Returns undefined for a deleted list. */
@@ -95,8 +96,22 @@ function reportOverriddenItems(
   current: ShoppingList,
 ): AppThunk {
   return (dispatch) => {
-    const items = findOverriddenItems(previous, current);
-    if (items.length === 0 || current.isLeaving) return;
+    if (current.isLeaving) return;
+    const overriddenItems = findOverriddenItems(previous, current);
+    for (const doneItem of overriddenItems.filter((item) => item.checked)) {
+      const target = findMergeTarget(previous, current, doneItem);
+      if (target)
+        dispatch(
+          showCheckOffToast(
+            `${describeItemChange(current, "merged", [doneItem])}, so it is open again`,
+            target,
+            doneItem.checkedAt,
+          ),
+        );
+    }
+
+    const items = overriddenItems.filter((item) => !item.checked);
+    if (items.length === 0) return;
     const message = describeItemChange(current, "removed", items);
     dispatch(showAddAgainToast(message, current.header.id, items));
   };

@@ -11,6 +11,7 @@ import {
 } from "@domain/sharing/remoteChanges";
 
 import { createEditContext } from "../editContext";
+import { learnFromDoneItems } from "../history/historyThunks";
 import {
   type ItemReference,
   selectItems,
@@ -33,6 +34,7 @@ import { selectUserId } from "./sharingSlice";
 /** Hides a participant's list at once. Its next sync uploads the outbox, leaves and removes it. */
 export function leaveList(listId: string): AppThunk {
   return (dispatch, getState) => {
+    dispatch(learnFromDoneItems());
     if (selectStoredList(getState(), listId)?.isShared)
       dispatch(transformList(listId, (list) => ({ ...list, isLeaving: true })));
     else dispatch(listRemoved(listId));

@@ -6,7 +6,7 @@ import type { ShoppingList } from "@domain/lists/types";
 
 import { listChanged, listDeleted, listRemoved } from "../lists/listsSlice";
 
-/** `fields` undo the action that produced `item`. */
+/** `item` is the state that `fields` may overwrite. */
 type ItemUpdate = { item: Item; fields: Partial<ItemFields> };
 
 type ListCommand = { listId: string } & (
@@ -116,4 +116,19 @@ export function showAddAgainToast(
 ): PayloadAction<ToastContent> {
   const command: ToastCommand = { type: "restoreItems", listId, items };
   return toastShown({ message, action: { label: "Add again", command } });
+}
+
+/** Offers to repeat on `item` a check-off that was lost with its deleted duplicate. */
+export function showCheckOffToast(
+  message: string,
+  item: Item,
+  checkedAt: number | null,
+): PayloadAction<ToastContent> {
+  const command: ToastCommand = {
+    type: "updateItem",
+    listId: item.listId,
+    item,
+    fields: { checked: true, checkedAt },
+  };
+  return toastShown({ message, action: { label: "Check off", command } });
 }

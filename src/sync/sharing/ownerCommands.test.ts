@@ -129,6 +129,19 @@ test("stopping first fetches the partners' last edits", async () => {
   expect(readItemNames(alex)).toEqual(["Jam", "Milk"]);
 });
 
+test("stopping keeps an edit that arrives after its last fetch", async () => {
+  const { alex, sam, listId } = await startSharedList();
+  alex.network.nextTransports.set("unshareList", async (execute) => {
+    sam.dispatch(addItem(listId, { name: "Jam" }));
+    await runTimers();
+    return execute();
+  });
+
+  await alex.runtime.sharing.stopSharing(listId);
+
+  expect(readItemNames(alex)).toEqual(["Jam", "Milk"]);
+});
+
 test("a share and a stop run in the order of their requests", async () => {
   const { server, alex, listId } = await startSignedInOwner();
   alex.network.nextTransports.set("shareList", delayReply);

@@ -12,6 +12,8 @@ import type { SyncContext } from "./sessionClient";
 import { syncList, unshareList } from "./syncList";
 import type { SyncScheduler } from "./syncScheduler";
 
+const MAX_STOP_ATTEMPT_COUNT = 5;
+
 export type OwnerCommands = {
   /** Shares the list if it is private, and returns a link once the server has all of it. */
   createInvitationUrl: (listId: string) => Promise<Result<string>>;
@@ -62,6 +64,26 @@ export function createOwnerCommands(
     }
   }
 
+  /** The server erases its copy, so it accepts the stop only once this device has saved every edit. */
+  async function syncAndUnshare(
+    listId: string,
+    attemptCount = 1,
+  ): Promise<Result<void>> {
+    await syncList(context, listId);
+    await storage.waitUntilSaved(getListKey(listId));
+    const cursor = selectList(getState(), listId)?.cursor ?? null;
+    try {
+      return createSuccess(await unshareList(context, listId, cursor));
+    } catch (error) {
+      if (
+        !hasErrorCode(error, "stale_cursor") ||
+        attemptCount === MAX_STOP_ATTEMPT_COUNT
+      )
+        throw error;
+      return syncAndUnshare(listId, attemptCount + 1);
+    }
+  }
+
   return {
     createInvitationUrl(listId) {
       // Read before queueing: a sync ahead in the queue may find that the sharing was stopped.
@@ -83,11 +105,6 @@ export function createOwnerCommands(
       }),
 
     stopSharing: (listId) =>
-      enqueueCommand(listId, async () => {
-        // The server erases its copy, so the partners' last edits are fetched and saved first.
-        await syncList(context, listId);
-        await storage.waitUntilSaved(getListKey(listId));
-        return createSuccess(await unshareList(context, listId));
-      }),
+      enqueueCommand(listId, () => syncAndUnshare(listId)),
   };
 }

@@ -15,6 +15,7 @@ const MESSAGES_BY_CODE: Partial<Record<BackendErrorCode, string>> = {
   account_required: "Sign in to iCloud to share.",
   list_limit_reached: `You can be on up to ${MAX_LIST_COUNT} shared lists. Leave one to make room.`,
   participant_limit_reached: `This list is full. It can have up to ${MAX_PARTICIPANT_COUNT} people.`,
+  stale_cursor: "Someone is still editing this list. Try again in a moment.",
   rate_limited: "Too many tries. Wait a minute and try again.",
 };
 

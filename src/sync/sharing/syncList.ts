@@ -57,10 +57,11 @@ async function detectSharingEnd(
 export function unshareList(
   context: SyncContext,
   listId: string,
+  expectedCursor: string | null,
 ): Promise<void> {
   return detectSharingEnd(context, listId, async () => {
     await context.client.sendRequest((backend, token) =>
-      backend.unshareList(token, listId),
+      backend.unshareList(token, listId, expectedCursor),
     );
     context.dispatch(applySharingEnd(listId));
   });
@@ -85,6 +86,6 @@ export async function syncList(
     );
   if (isLeaving || isDeleted()) {
     await storage.waitUntilSaved(listKey);
-    await unshareList(context, listId);
+    await unshareList(context, listId, null);
   }
 }

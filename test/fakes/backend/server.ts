@@ -108,7 +108,11 @@ export function createFakeServer() {
         expiresAt: Date.now() + 7 * 24 * 3_600_000,
       };
     },
-    unshareList: async (token, listId) => unshareList(token, listId),
+    async unshareList(token, listId, cursor) {
+      if (cursor !== null && cursor !== getList(token, listId).getCursor())
+        throw new BackendError("stale_cursor");
+      unshareList(token, listId);
+    },
     async removeParticipant(token, listId, userId) {
       const list = getOwnedList(token, listId);
       list.removeMember(userId);

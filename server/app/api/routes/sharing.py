@@ -7,6 +7,7 @@ from app.api.error_responses import declare_errors
 from app.api.validation import check_path_id, check_version_times
 from app.core.errors import ErrorCode
 from app.schemas.common import ACKNOWLEDGEMENT, Acknowledgement, Id
+from app.schemas.cursors import Cursor
 from app.schemas.sharing import InvitationLink, ListSummaries, ShareRequest
 from app.services import memberships, sharing
 
@@ -41,10 +42,18 @@ async def share_list(
     return await sharing.share_list(database, caller_id, body, public_url)
 
 
-@router.delete("/lists/{listId}/share", responses=declare_errors(ErrorCode.LIST_NOT_SHARED))
-async def unshare_list(list_id: ListId, caller_id: CallerId, database: Database) -> Acknowledgement:
-    """The owner stops sharing, which erases the list's content. A participant leaves."""
-    await sharing.unshare_list(database, list_id, caller_id)
+@router.delete(
+    "/lists/{listId}/share",
+    responses=declare_errors(ErrorCode.LIST_NOT_SHARED, ErrorCode.STALE_CURSOR),
+)
+async def unshare_list(
+    list_id: ListId, caller_id: CallerId, database: Database, cursor: Cursor | None = None
+) -> Acknowledgement:
+    """The owner stops sharing, which erases the list's content. A participant leaves.
+
+    With `cursor`, the call is refused unless that is the list's latest cursor.
+    """
+    await sharing.unshare_list(database, list_id, caller_id, cursor)
     return ACKNOWLEDGEMENT
 
 
