@@ -1,16 +1,32 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import { createCollection } from "@domain/records/collection";
-import { compareBySortIndex } from "@domain/records/sortOrder";
 import { buildStoreIndex } from "@domain/stores/storeIndex";
+import type { Store } from "@domain/stores/types";
 
 import { selectList, selectSortedLists } from "../lists/listSelectors";
 import type { RootState } from "../reduxStore";
 
-export const selectSortedStores = createSelector(
-  [(state: RootState) => state.stores.records],
-  (storesById) => Object.values(storesById).sort(compareBySortIndex),
+const selectUserStoreIndex = createSelector(
+  [(state: RootState) => state.stores],
+  (userStores) => buildStoreIndex(createCollection(), userStores),
 );
+
+/** One store per name key: two of the user's devices can each create a store of one name. */
+export function selectSortedStores(state: RootState): Store[] {
+  return selectUserStoreIndex(state).stores;
+}
+
+/** Returns the store `storeId` and every other with its name key. An edit applies to them all. */
+export function selectSameNamedStores(
+  state: RootState,
+  storeId: string,
+): Store[] {
+  const { storesById } = selectUserStoreIndex(state);
+  return Object.values(state.stores.records).filter(
+    ({ id }) => storesById.get(id) === storesById.get(storeId),
+  );
+}
 
 export const selectStoreIndex = createSelector(
   [
@@ -39,5 +55,9 @@ export function selectStoreItemCount(
   state: RootState,
   storeId: string,
 ): number {
-  return selectItemCountsByStoreId(state).get(storeId) ?? 0;
+  const itemCounts = selectItemCountsByStoreId(state);
+  return selectSameNamedStores(state, storeId).reduce(
+    (total, { id }) => total + (itemCounts.get(id) ?? 0),
+    0,
+  );
 }

@@ -13,7 +13,7 @@ import { createEditContext } from "../editContext";
 import { historyChanged } from "../history/historySlice";
 import { transformList } from "../lists/listThunks";
 import type { AppThunk } from "../reduxStore";
-import { selectSortedStores } from "./storeSelectors";
+import { selectSameNamedStores, selectSortedStores } from "./storeSelectors";
 import { storesChanged } from "./storesSlice";
 
 type StoreInput = { name: string; colorIndex?: number };
@@ -67,12 +67,14 @@ export function updateStore(
     if (!name.ok) return name;
 
     const context = dispatch(createEditContext());
-    const editedStore = editRecord(
-      store,
-      { ...input, name: name.value },
-      context,
+    const editStore = (original: Store): Store =>
+      editRecord(original, { ...input, name: name.value }, context);
+    const editedStore = editStore(store);
+    dispatch(
+      commitStoreChanges(
+        selectSameNamedStores(getState(), storeId).map(editStore),
+      ),
     );
-    dispatch(commitStoreChanges([editedStore]));
     dispatch(
       historyChanged(
         renameRememberedStore(
@@ -94,8 +96,10 @@ export function moveStore(storeId: string, targetIndex: number): AppThunk {
       selectSortedStores(getState()),
       storeId,
       targetIndex,
-    ).map(({ record, sortIndex }) =>
-      editRecord(record, { sortIndex }, context),
+    ).flatMap(({ record, sortIndex }) =>
+      selectSameNamedStores(getState(), record.id).map((store) =>
+        editRecord(store, { sortIndex }, context),
+      ),
     );
     dispatch(commitStoreChanges(movedStores));
   };
@@ -103,11 +107,14 @@ export function moveStore(storeId: string, targetIndex: number): AppThunk {
 
 /** Rewrites no item: a `storeId` that resolves to no store means "No store". */
 export function deleteStore(storeId: string): AppThunk {
-  return (dispatch) => {
+  return (dispatch, getState) => {
+    const context = dispatch(createEditContext());
     dispatch(
-      commitStoreChanges([
-        createTombstone(storeId, dispatch(createEditContext())),
-      ]),
+      commitStoreChanges(
+        selectSameNamedStores(getState(), storeId).map(({ id }) =>
+          createTombstone(id, context),
+        ),
+      ),
     );
   };
 }
