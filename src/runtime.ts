@@ -8,7 +8,7 @@ import {
 } from "@state/reduxStore";
 import { storageLoadFailed } from "@state/storageStatus/storageStatusSlice";
 import type { StorageWriter } from "@storage/storageWriter";
-import { watchConnectivity } from "@sync/connectivity";
+import { refreshConnectivity, watchConnectivity } from "@sync/connectivity";
 import {
   createICloudSync,
   type ICloudCommands,
@@ -90,6 +90,7 @@ export function createRuntime(services: Services): Runtime {
   async function syncAllData(): Promise<boolean> {
     await startRuntime();
     if (!writer) return false;
+    await refreshConnectivity();
     // The first iCloud sync can add to the outboxes, and the second publishes what the server sent.
     await iCloud.runSync();
     const areListsSynced = await sharing.syncAllLists();

@@ -56,6 +56,6 @@ export async function signInPartner(server: TestServer, displayName: string) {
       await addItems(["Marshmallows", "Gas canister", "Porridge oats"]);
       return code;
     },
-    stopSharing: () => backend.unshareList(accessToken, listId),
+    stopSharing: () => backend.unshareList(accessToken, listId, null),
   };
 }

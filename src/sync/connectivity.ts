@@ -4,6 +4,11 @@ import { AppState } from "react-native";
 import { connectivityChanged } from "@state/connectivity/connectivitySlice";
 import type { AppDispatch } from "@state/reduxStore";
 
+/** iOS sends no network events to a suspended app, so work that follows a suspension calls this first. */
+export async function refreshConnectivity(): Promise<void> {
+  await NetInfo.refresh();
+}
+
 /** Dispatches `connectivityChanged` when the phone gains or loses its network. Returns the function that stops it. */
 export function watchConnectivity(dispatch: AppDispatch): () => void {
   // The reachability probe would poll a third party's address.
@@ -16,11 +21,10 @@ export function watchConnectivity(dispatch: AppDispatch): () => void {
     if (isOnline !== wasOnline) dispatch(connectivityChanged(isOnline));
     wasOnline = isOnline;
   });
-  // iOS sends no network events to a suspended app.
   const appStateSubscription = AppState.addEventListener(
     "change",
     (appState) => {
-      if (appState === "active") void NetInfo.refresh();
+      if (appState === "active") void refreshConnectivity();
     },
   );
   return () => {

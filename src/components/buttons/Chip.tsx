@@ -23,7 +23,11 @@ export function Chip({
   return (
     <Touchable
       aria-label={label}
-      style={[styles.chip, style]}
+      style={[
+        styles.chip,
+        touchableProps["aria-checked"] && styles.checked,
+        style,
+      ]}
       {...touchableProps}
     >
       {leading}
@@ -52,5 +56,6 @@ const themedStyles = createThemedStyles((colors) => ({
     borderColor: colors.card,
     backgroundColor: colors.card,
   },
+  checked: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
   label: { flexShrink: 1 },
 }));

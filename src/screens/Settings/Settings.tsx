@@ -12,6 +12,7 @@ import { AppText } from "@components/typography/AppText";
 import type { RootScreenProps } from "@constants/navigation";
 import { spacing } from "@constants/theme";
 import { useServices } from "@contexts/ServicesProvider";
+import { formatAllergen } from "@domain/allergens/allergenAlert";
 import { formatCount } from "@domain/text/formatCount";
 import { useAppSelector } from "@state/hooks";
 import { selectIsSignedOut, selectProfile } from "@state/sharing/sharingSlice";
@@ -35,6 +36,9 @@ export function Settings({
   const profile = useAppSelector((state) =>
     selectIsSignedOut(state) ? null : selectProfile(state),
   );
+  const alertAllergens = useAppSelector(
+    (state) => state.settings.alertAllergens,
+  );
   const entryCount = useAppSelector((state) => state.history.entries.length);
   const [openSheet, setOpenSheet] = useState<SettingsSheetType | null>(null);
 
@@ -54,30 +58,36 @@ export function Settings({
             Settings
           </AppText>
           <ICloudCard onOpenPrompt={setOpenSheet} />
-          {(hasWidgets || profile) && (
-            <FormSection label="Shopping">
-              <Card dividerInset={MENU_ROW_INSET}>
-                {hasWidgets && (
-                  <MenuRow
-                    icon="widgets-outline"
-                    label="Widget list"
-                    value={widgetListName ?? "No list"}
-                    hasChevron
-                    onPress={() => setOpenSheet("widgetList")}
-                  />
-                )}
-                {profile && (
-                  <MenuRow
-                    icon="account-outline"
-                    label="Sharing name"
-                    value={profile.displayName}
-                    hasChevron
-                    onPress={() => setOpenSheet("displayName")}
-                  />
-                )}
-              </Card>
-            </FormSection>
-          )}
+
+          <FormSection label="Shopping">
+            <Card dividerInset={MENU_ROW_INSET}>
+              {hasWidgets && (
+                <MenuRow
+                  icon="widgets-outline"
+                  label="Widget list"
+                  value={widgetListName ?? "No list"}
+                  hasChevron
+                  onPress={() => setOpenSheet("widgetList")}
+                />
+              )}
+              <MenuRow
+                icon="peanut-off-outline"
+                label="Allergen alerts"
+                value={alertAllergens.map(formatAllergen).join(", ") || "Off"}
+                hasChevron
+                onPress={() => setOpenSheet("allergens")}
+              />
+              {profile && (
+                <MenuRow
+                  icon="account-outline"
+                  label="Sharing name"
+                  value={profile.displayName}
+                  hasChevron
+                  onPress={() => setOpenSheet("displayName")}
+                />
+              )}
+            </Card>
+          </FormSection>
           <AppearanceSection />
           <FormSection label="Your data">
             <Card dividerInset={MENU_ROW_INSET}>

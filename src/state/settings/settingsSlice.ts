@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import type { Allergen } from "@domain/allergens/types";
 import type { Settings } from "@domain/settings";
 
 import { listDeleted } from "../lists/listsSlice";
@@ -20,6 +21,11 @@ export const settingsSlice = createSlice({
     settingsChanged(state, { payload }: PayloadAction<Partial<Settings>>) {
       Object.assign(state, payload);
     },
+    allergenToggled(state, { payload: allergen }: PayloadAction<Allergen>) {
+      const index = state.alertAllergens.indexOf(allergen);
+      if (index === -1) state.alertAllergens.push(allergen);
+      else state.alertAllergens.splice(index, 1);
+    },
     listOpened(state, { payload: listId }: PayloadAction<string>) {
       state.recentListIds = [
         listId,
@@ -37,4 +43,5 @@ export const settingsSlice = createSlice({
       }),
 });
 
-export const { listOpened, settingsChanged } = settingsSlice.actions;
+export const { allergenToggled, listOpened, settingsChanged } =
+  settingsSlice.actions;

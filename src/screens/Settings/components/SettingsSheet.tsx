@@ -9,6 +9,7 @@ import { clearHistory } from "@state/history/clearHistory";
 import { useAppDispatch } from "@state/hooks";
 import { toastShown } from "@state/toast/toastSlice";
 
+import { AllergenSheet } from "./AllergenSheet";
 import { DisplayNameSheet } from "./DisplayNameSheet";
 import { PrivacySheet } from "./PrivacySheet";
 import { WidgetListSheet } from "./WidgetListSheet";
@@ -16,6 +17,7 @@ import { WidgetListSheet } from "./WidgetListSheet";
 export type SettingsSheetType =
   | ICloudPrompt
   | "widgetList"
+  | "allergens"
   | "displayName"
   | "clearHistory"
   | "privacy"
@@ -41,6 +43,8 @@ export function SettingsSheet({
       return <ICloudPromptSheet prompt={type} onClose={onClose} />;
     case "widgetList":
       return <WidgetListSheet onClose={onClose} />;
+    case "allergens":
+      return <AllergenSheet onClose={onClose} />;
     case "displayName":
       return <DisplayNameSheet onClose={onClose} />;
     case "privacy":
