@@ -81,6 +81,6 @@ export function installBrowserShims(): void {
 
   const style = document.createElement("style");
   style.textContent =
-    "input { outline: none } body { user-select: none } * { scrollbar-width: none }";
+    "input, textarea { outline: none } body { user-select: none } * { scrollbar-width: none }";
   document.head.append(style);
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 
 import type { Store } from "@domain/stores/types";
-import { createThemedStyles, useStyles } from "@hooks/useStyles";
 
 import { Chip } from "../buttons/Chip";
 import type { TouchableProps } from "../buttons/Touchable";
@@ -19,14 +18,13 @@ export function StoreChip({
   isSelected,
   ...touchableProps
 }: StoreChipProps): ReactElement {
-  const styles = useStyles(themedStyles);
   return (
     <Chip
       role="radio"
       aria-checked={isSelected}
       label={store?.name ?? "No store"}
       leading={store && <StoreDot colorIndex={store.colorIndex} />}
-      style={isSelected && styles.selected}
+
       {...touchableProps}
     />
   );
@@ -46,10 +44,3 @@ export function NewStoreChip({
     />
   );
 }
-
-const themedStyles = createThemedStyles((colors) => ({
-  selected: {
-    borderColor: colors.primary,
-    backgroundColor: colors.primaryTint,
-  },
-}));

@@ -35,7 +35,9 @@ test.each([200, 401, 403, 404, 511])(
   async (status) => {
     const { client } = createClientWithReply(status, PORTAL_PAGE);
 
-    await expect(client.unshareList("token", "list", null)).rejects.toMatchObject({
+    await expect(
+      client.unshareList("token", "list", null),
+    ).rejects.toMatchObject({
       code: "unreachable",
     });
   },

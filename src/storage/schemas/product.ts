@@ -1,7 +1,8 @@
 import { z } from "zod";
 
 import { ALLERGENS } from "@domain/allergens/types";
-import { NUTRI_SCORE_GRADES,
+import {
+  NUTRI_SCORE_GRADES,
   NUTRIENT_LEVELS,
   NUTRIENT_MODIFIERS,
   NUTRIENTS,
@@ -23,8 +24,12 @@ const detailsSchema = z.object({
   thumbnailUrl: z.string().nullable(),
   nutriScore: z.enum([...NUTRI_SCORE_GRADES, "unknown"]),
   ingredientsText: z.string().nullable(),
-  allergens: z.object({ contained: z.array(z.enum(ALLERGENS)), traces: z.array(z.enum(ALLERGENS)), otherNames: z.array(z.string()) }),
-nutrition: z.object({
+  allergens: z.object({
+    contained: z.array(z.enum(ALLERGENS)),
+    traces: z.array(z.enum(ALLERGENS)),
+    otherNames: z.array(z.string()),
+  }),
+  nutrition: z.object({
     unit: z.enum(["g", "ml"]),
     isPrepared: z.boolean(),
     values: z.partialRecord(z.enum(NUTRIENTS), nutrientValueSchema),
