@@ -2,4 +2,8 @@
 export { createRuntime } from "../../src/runtime";
 export { createTestServices } from "../createTestServices";
 export { deviceStorage, resetFakeAsyncStorage } from "../fakes/asyncStorage";
-export { resetFakeNetInfo, setOnline } from "../fakes/netInfo";
+export {
+  resetFakeNetInfo,
+  setOnline,
+  switchToCellular,
+} from "../fakes/netInfo";

@@ -57,6 +57,7 @@ export async function startDevice(
       services.syncStore.setConnected(isOnline);
       platform.setOnline(isOnline);
     },
+    switchToCellular: platform.switchToCellular,
     get dispatch(): AppDispatch {
       return this.runtime.reduxStore.dispatch;
     },

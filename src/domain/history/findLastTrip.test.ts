@@ -1,5 +1,6 @@
 import { buildContext, LIST_ID } from "@test/builders";
 
+import { DEFAULT_AMOUNT } from "../quantity/types";
 import { findLastTrip } from "./findLastTrip";
 import { EMPTY_HISTORY, recordItemUses } from "./history";
 import { recordPurchases } from "./purchases";
@@ -11,6 +12,7 @@ function readLastTrip(
 ) {
   const checkOffs = trips.flatMap(({ day, names, listId = LIST_ID }) =>
     names.map((name, minute) => ({
+      ...DEFAULT_AMOUNT,
       name,
       listId,
       checkedAt: Date.UTC(2027, 0, day, 10, minute),

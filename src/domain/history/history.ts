@@ -12,6 +12,8 @@ export type ItemUse = {
   name: string;
   amount?: Amount;
   storeName?: string | null;
+  /** Applies when `storeName` is undefined and no store is remembered. */
+  fallbackStoreName?: string;
   barcode?: string;
 };
 
@@ -135,7 +137,7 @@ function applyItemUse(
     displayName: use.name,
     lastStoreName:
       use.storeName === undefined
-        ? (previous?.lastStoreName ?? null)
+        ? (previous?.lastStoreName ?? use.fallbackStoreName ?? null)
         : use.storeName,
     lastQuantity:
       use.amount?.quantity ?? previous?.lastQuantity ?? DEFAULT_AMOUNT.quantity,

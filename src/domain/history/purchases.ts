@@ -1,5 +1,7 @@
 import { groupItemsByStore } from "../items/groupItems";
 import type { Item } from "../items/types";
+import { isDefaultAmount } from "../quantity/arithmetic";
+import type { Amount } from "../quantity/types";
 import type { EditContext } from "../records/types";
 import type { StoreIndex } from "../stores/storeIndex";
 import { getNameKey } from "../text/normalizeText";
@@ -9,7 +11,7 @@ import { findHistoryEntries, saveEntries } from "./history";
 import type { History, HistoryEntry } from "./types";
 
 /** A null `checkedAt` is no purchase. */
-export type CheckOff = Pick<Item, "name" | "listId" | "checkedAt">;
+export type CheckOff = Pick<Item, "name" | "listId" | "checkedAt"> & Amount;
 
 export function getWalkingRanks(history: History): WalkingRanks {
   const ranks = new Map<string, number>();
@@ -17,6 +19,18 @@ export function getWalkingRanks(history: History): WalkingRanks {
     if (walkingRank !== null) ranks.set(nameKey, walkingRank);
   }
   return ranks;
+}
+
+/** The amount bought, which for a merged row is a sum, is remembered unless it is the default or a later use has set one. */
+function applyPurchase(
+  entry: HistoryEntry,
+  { listId, quantity, unit }: CheckOff,
+  checkedAt: number,
+): HistoryEntry {
+  const purchasedEntry = { ...entry, lastPurchase: { listId, checkedAt } };
+  return checkedAt <= entry.lastUsedAt || isDefaultAmount({ quantity, unit })
+    ? purchasedEntry
+    : { ...purchasedEntry, lastQuantity: quantity, lastUnit: unit };
 }
 
 /** Returns the entries whose `lastPurchase` is older than one of `checkOffs`, updated, by name key. */
@@ -29,7 +43,8 @@ function applyCheckOffs(
     checkOffs.map(({ name }) => name),
   );
   const entries = new Map<string, HistoryEntry>();
-  for (const { name, listId, checkedAt } of checkOffs) {
+  for (const checkOff of checkOffs) {
+    const { name, checkedAt } = checkOff;
     const nameKey = getNameKey(name);
     const entry = entries.get(nameKey) ?? storedEntries.get(nameKey);
     if (
@@ -37,7 +52,7 @@ function applyCheckOffs(
       checkedAt !== null &&
       checkedAt > (entry.lastPurchase?.checkedAt ?? 0)
     )
-      entries.set(nameKey, { ...entry, lastPurchase: { listId, checkedAt } });
+      entries.set(nameKey, applyPurchase(entry, checkOff, checkedAt));
   }
   return entries;
 }

@@ -1,6 +1,6 @@
 import { MAX_QUANTITY, MAX_QUANTITY_DECIMALS } from "@constants/limits";
 
-import type { Amount, Unit } from "./types";
+import { type Amount, DEFAULT_AMOUNT, type Unit } from "./types";
 
 const UNIT_SCALES: Record<
   Unit,
@@ -19,6 +19,10 @@ const FIXED_POINT_SCALE = 10 ** MAX_QUANTITY_DECIMALS;
 /** Returns an integer number of thousandths of the base unit, which adds without float noise. */
 function convertToFixedPoint({ quantity, unit }: Amount): number {
   return Math.round(quantity * FIXED_POINT_SCALE) * UNIT_SCALES[unit].factor;
+}
+
+export function isDefaultAmount({ quantity, unit }: Amount): boolean {
+  return quantity === DEFAULT_AMOUNT.quantity && unit === DEFAULT_AMOUNT.unit;
 }
 
 /** Returns undefined when the units do not convert or the sum exceeds MAX_QUANTITY. */

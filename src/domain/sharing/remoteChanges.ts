@@ -3,12 +3,12 @@ import type { CheckOff } from "../history/purchases";
 import { describeItems } from "../items/item";
 import type { Item } from "../items/types";
 import type { ShoppingList } from "../lists/types";
-import { DEFAULT_AMOUNT } from "../quantity/types";
+import { isDefaultAmount } from "../quantity/arithmetic";
 import { findStoreById, type StoreIndex } from "../stores/storeIndex";
 import { getNameKey } from "../text/normalizeText";
 import { findParticipant } from "./membership";
 
-const REMEMBERED_FIELDS = ["name", "quantity", "unit", "storeId"] as const;
+const REMEMBERED_FIELDS = ["name", "quantity", "unit"] as const;
 /** Longer than any toast offers its Undo. */
 const MAX_UNDO_DELAY_MS = 60_000;
 
@@ -41,7 +41,7 @@ export function findMergeTarget(
   );
 }
 
-/** Returns the items whose remembered fields someone other than `userId` has added or changed. */
+/** Returns the items whose remembered fields someone other than `userId` has added or changed. A move between stores does not count. */
 export function findPartnerItems(
   previous: ShoppingList,
   current: ShoppingList,
@@ -49,9 +49,12 @@ export function findPartnerItems(
 ): Item[] {
   return Object.values(current.items.records).filter((item) => {
     const previousItem = previous.items.records[item.id];
+    const hasGainedStore =
+      previousItem?.storeId === null && item.storeId !== null;
     return (
       item.modifiedBy !== userId &&
-      REMEMBERED_FIELDS.some((name) => item[name] !== previousItem?.[name])
+      (hasGainedStore ||
+        REMEMBERED_FIELDS.some((name) => item[name] !== previousItem?.[name]))
     );
   });
 }
@@ -86,28 +89,28 @@ export function inferMissedCheckOffs(
         deletedAt - createdAt < MAX_UNDO_DELAY_MS,
     );
     if (tombstoneCount === 1 || isUndoneBatch) return [];
-    return items.map(({ name, listId }) => ({
-      name,
-      listId,
-      checkedAt: deletedAt,
-    }));
+    return items.map((item) => ({ ...item, checkedAt: deletedAt }));
   });
 }
 
-/** A default amount that no edit produced, or a missing store, as from a bare Return, keeps the remembered value. */
+/**
+ * A default amount that no edit produced, or a missing store, as from a bare Return, keeps the remembered
+ * value. So does a store that was set after the item was added, because that may be a "Not here" move.
+ */
 export function getPartnerItemUse(
   item: Item,
   previousItem: Item | undefined,
   storeIndex: StoreIndex,
 ): ItemUse {
-  const isAmountUnset = [item, previousItem ?? item].every(
-    ({ quantity, unit }) =>
-      quantity === DEFAULT_AMOUNT.quantity && unit === DEFAULT_AMOUNT.unit,
-  );
+  const isAmountUnset = [item, previousItem ?? item].every(isDefaultAmount);
+  const storeName = findStoreById(storeIndex, item.storeId)?.name;
+  const wasAddedWithStore =
+    !previousItem && item.fieldVersions.storeId <= item.fieldVersions.name;
   return {
     name: item.name,
     amount: isAmountUnset ? undefined : item,
-    storeName: findStoreById(storeIndex, item.storeId)?.name,
+    storeName: wasAddedWithStore ? storeName : undefined,
+    fallbackStoreName: storeName,
     barcode: item.productId ?? undefined,
   };
 }

@@ -8,6 +8,7 @@ import { getItem, getItems } from "@test/startRuntime";
 import { addItem } from "../items/addItemThunks";
 import { deleteItem } from "../items/deleteItemThunks";
 import { toggleItem, updateItem } from "../items/editItemThunks";
+import { moveItemToStore } from "../items/relocateItemThunks";
 import { selectProduct } from "../products/productSelectors";
 import { selectSortedStores, selectStoreIndex } from "../stores/storeSelectors";
 import { createStore, deleteStore, updateStore } from "../stores/storeThunks";
@@ -69,6 +70,54 @@ describe("stores", () => {
 });
 
 describe("history", () => {
+  function moveToDeli(device: Device, name: string) {
+    const store = unwrapResult(device.dispatch(createStore({ name: "Deli" })));
+    device.dispatch(moveItemToStore(getItem(device.runtime, name), store));
+  }
+  const readUsualStore = ({ state }: Device, name: string) =>
+    findHistoryEntry(state.history, name)?.lastStoreName;
+
+  test("a partner's move keeps the usual store", async () => {
+    const { alex, sam } = await startSharedList(MARKET_MILK);
+
+    moveToDeli(alex, "Milk");
+    await runTimers();
+
+    expect(readUsualStore(sam, "Milk")).toBe("Market");
+  });
+
+  test("a partner's edit of a moved item keeps the usual store", async () => {
+    const { alex, sam } = await startSharedList(MARKET_MILK);
+    moveToDeli(alex, "Milk");
+    await runTimers();
+
+    alex.dispatch(updateItem(getItem(alex.runtime, "Milk"), { quantity: 3 }));
+    await runTimers();
+
+    expect(readUsualStore(sam, "Milk")).toBe("Market");
+  });
+
+  test("an item that arrives already moved keeps the usual store", async () => {
+    const { alex, sam, listId } = await startSharedList(MARKET_MILK);
+    const storeId = getMarketId(alex);
+    alex.dispatch(deleteItem(getItem(alex.runtime, "Milk")));
+
+    alex.dispatch(addItem(listId, { name: "Milk", storeId }));
+    moveToDeli(alex, "Milk");
+    await runTimers();
+
+    expect(readUsualStore(sam, "Milk")).toBe("Market");
+  });
+
+  test("the first store that a partner gives an item is remembered", async () => {
+    const { alex, sam } = await startSharedList([{ name: "Jam" }]);
+
+    moveToDeli(alex, "Jam");
+    await runTimers();
+
+    expect(readUsualStore(sam, "Jam")).toBe("Deli");
+  });
+
   test("a partner's item is remembered with its store and quantity", async () => {
     const { sam } = await startSharedList(MARKET_MILK);
 

@@ -3,7 +3,11 @@ import { loadHousehold } from "@dev/samples/loadHousehold";
 import { addItem } from "@state/items/addItemThunks";
 import { deleteList } from "@state/lists/listThunks";
 import { getListKey } from "@storage/keys";
-import { overwriteReplica, readReplicaText } from "@test/iCloud/replicas";
+import {
+  overwriteReplica,
+  readReplicaContent,
+  readReplicaText,
+} from "@test/iCloud/replicas";
 import { runICloudSyncs, startTwoPhones } from "@test/iCloud/startTwoPhones";
 import { runTimers } from "@test/sharing/runTimers";
 import { readItemNames } from "@test/sharing/startSharedList";
@@ -119,4 +123,18 @@ test("a list that is unreadable on one phone stays closed there and intact on th
 
   expect(alex.state.lists.records).toEqual({});
   expect(readItemNames(secondPhone)).toEqual(["Milk"]);
+});
+
+test("a list that is unreadable on the phone stays in the phone's replica", async () => {
+  const { alex, listId } = await startTwoPhones();
+  alex.storage.unreadableKeys.add(getListKey(listId));
+  await alex.restartApp();
+
+  for (const name of ["Party", "Camping"]) {
+    alex.dispatch(loadHousehold({ lists: [{ name, items: [] }] }));
+    await runICloudSyncs();
+  }
+
+  const { lists } = await readReplicaContent(alex);
+  expect(lists.map(({ header }) => header.id)).toContain(listId);
 });

@@ -1,5 +1,6 @@
 import { millisecondsInDay } from "date-fns/constants";
 
+import type { ListContent } from "@domain/iCloud/types";
 import { mergeReplicaContent } from "@state/iCloud/replicaThunks";
 import { getListKey } from "@storage/keys";
 import { decodeReplica } from "@storage/replicaCodec";
@@ -15,6 +16,8 @@ export type ReplicaSummary = {
   contentJson?: string;
   hasNewerSchema?: boolean;
   hasSharedLists?: boolean;
+  /** The lists that were not merged, because their stored values are unreadable. */
+  skippedLists?: ListContent[];
   /** Whether it is idle, and all of its content has been merged. */
   isRemovable?: boolean;
 };
@@ -34,14 +37,16 @@ export function mergeReplica(
   const lists = content.lists.filter(
     ({ header }) => !storage.isReadOnly(getListKey(header.id)),
   );
+  const skippedLists = content.lists.filter((list) => !lists.includes(list));
   dispatch(mergeReplicaContent({ ...content, lists }));
   return {
     key,
     text,
     contentJson: JSON.stringify(content),
     hasSharedLists: content.hasSharedLists,
+    skippedLists,
     isRemovable:
-      lists.length === content.lists.length &&
+      skippedLists.length === 0 &&
       Date.now() - publishedAt > MAX_IDLE_DURATION_MS,
   };
 }

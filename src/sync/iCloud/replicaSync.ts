@@ -61,14 +61,25 @@ export function createReplicaSync(
     );
     if (ownSummary?.hasNewerSchema) return "newerSchema";
 
-    const content = selectReplicaContent(getState());
+    const localContent = selectReplicaContent(getState());
+    // The replica may hold the only readable copy of a skipped list.
+    const skippedLists = ownSummary?.skippedLists ?? [];
+    const content = {
+      ...localContent,
+      lists: [...localContent.lists, ...skippedLists],
+    };
     const contentJson = JSON.stringify(content);
     if (contentJson !== ownSummary?.contentJson) {
       const text = await encodeReplica({ publishedAt: Date.now(), content });
       // The app can be suspended during the encoding, and resume under another account.
       if (!(await readLinkedValues())) return "accountChanged";
       await syncStore.writeValue(ownKey, text);
-      summariesByKey.set(ownKey, { key: ownKey, text, contentJson });
+      summariesByKey.set(ownKey, {
+        key: ownKey,
+        text,
+        contentJson,
+        skippedLists,
+      });
     }
 
     await removeIdleReplicas(otherSummaries);

@@ -6,6 +6,7 @@ import { selectIsOnline } from "@state/connectivity/connectivitySlice";
 import { sessionChanged, sessionExpired } from "@state/sharing/sharingSlice";
 import { decodeValue, encodeValue } from "@storage/envelope";
 
+import { rejectOnNetworkChange } from "./rejectOnNetworkChange";
 import type { SharingDependencies } from "./types";
 
 export type SessionClient = {
@@ -81,7 +82,7 @@ export function createSessionClient({
       currentSession?.refreshToken === refreshToken;
     try {
       const session = await sendAnonymousRequest((backend) =>
-        backend.refreshSession(refreshToken),
+        rejectOnNetworkChange(backend.refreshSession(refreshToken)),
       );
       if (isCurrent()) await saveSession(session);
     } catch (error) {

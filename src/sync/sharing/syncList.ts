@@ -6,6 +6,7 @@ import {
 } from "@state/sharing/serverAnswerThunks";
 import { getListKey } from "@storage/keys";
 
+import { rejectOnNetworkChange } from "./rejectOnNetworkChange";
 import type { SyncContext } from "./sessionClient";
 import { uploadOutbox } from "./uploadOutbox";
 
@@ -19,7 +20,7 @@ async function fetchChanges(
   let hasMore = true;
   while (hasMore) {
     const page = await client.sendRequest((backend, token) =>
-      backend.getChanges(token, listId, cursor),
+      rejectOnNetworkChange(backend.getChanges(token, listId, cursor)),
     );
     dispatch(applyChangesPage(page));
     wasReset ||= page.isReset;

@@ -11,6 +11,7 @@ import { selectStoredList } from "@state/lists/listSelectors";
 import { transformList } from "@state/lists/listThunks";
 import { getListKey } from "@storage/keys";
 
+import { rejectOnNetworkChange } from "./rejectOnNetworkChange";
 import type { SyncContext } from "./sessionClient";
 
 /** The errors that a request's records cause, so that repeating the request cannot succeed. */
@@ -32,9 +33,11 @@ async function uploadEntries(
   const singleItem = entries.length === 1 ? batch.items[0] : undefined;
   try {
     await client.sendRequest((backend, token) =>
-      singleItem
-        ? backend.putItem(token, singleItem)
-        : backend.uploadChanges(token, listId, batch),
+      rejectOnNetworkChange(
+        singleItem
+          ? backend.putItem(token, singleItem)
+          : backend.uploadChanges(token, listId, batch),
+      ),
     );
     dispatch(
       transformList(listId, (list) => acknowledgeEntries(list, entries)),
