@@ -38,3 +38,11 @@ test("an unlisted allergen keeps the warning and shows unrecognised names", () =
     "Product data can be incomplete. Its record also names shellfish. Always check the pack.",
   );
 });
+
+test("an unrecognised allergen name is not reported as no match", () => {
+  expect(
+    getAllergenAlert({ contained: [], traces: [], otherNames: ["wheat"] }, [
+      "gluten",
+    ]).title,
+  ).toBe("Some allergens couldn’t be checked");
+});

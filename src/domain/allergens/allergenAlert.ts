@@ -52,9 +52,18 @@ export function getAllergenAlert(
   ) {
     return { level: "noData", title: "No allergen information", message };
   }
+  const incompleteMessage = `Product data can be incomplete. ${message}`;
+  // An unrecognised name, such as "wheat" or "lait", can be one of `alertAllergens`.
+  if (otherNames.length > 0) {
+    return {
+      level: "noData",
+      title: "Some allergens couldn’t be checked",
+      message: incompleteMessage,
+    };
+  }
   return {
     level: "notListed",
     title: "No match for your allergens",
-    message: `Product data can be incomplete. ${message}`,
+    message: incompleteMessage,
   };
 }
