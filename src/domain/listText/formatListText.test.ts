@@ -1,5 +1,7 @@
 import fc from "fast-check";
 
+import { getPastedItems } from "@test/getPastedItems";
+
 import {
   MAX_ITEM_NAME_LENGTH,
   MAX_LIST_NAME_LENGTH,
@@ -11,7 +13,7 @@ import { buildItem, buildStore } from "@test/builders";
 import { DEFAULT_AMOUNT, UNITS } from "../quantity/types";
 import { countCodePoints, normalizeText } from "../text/normalizeText";
 import { formatListText } from "./formatListText";
-import { getPastedItems, parseListText } from "./parseListText";
+import { parseListText } from "./parseListText";
 
 test("a list is a title and one paragraph per store", () => {
   const groups = [

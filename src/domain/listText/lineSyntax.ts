@@ -21,7 +21,10 @@ const CHAT_PREFIX = new RegExp(
 );
 /** Word copies its bullet as U+F0B7. */
 const BULLET =
-  /^(?:[•◦▪▫‣⁃●○■·\uF0B7]\uFE0F? ?|[-–—*+>](?: |$)|[-–](?=[^-–])|\*(?=[^*]+$)|\(?\d{1,4}[.)](?: |$|(?=[a-z]{2})))/i;
+  /^(?:[•◦▪▫‣⁃●○■·◆❖►▶➢➤→➡👉🔸🔹\uF0B7]\uFE0F? ?|(?:\d\uFE0F?\u20E3|🔟)+ ?|[a-z]\) |[-–—*+>](?: |$)|[-–](?=[^-–])|\*(?=[^*]+$)|\(?\d{1,4}[.)](?: |$|(?=[a-z]{2})))/iu;
+/** Word copies its second-level bullet as the letter "o" and a tab. */
+const LETTER_BULLET = /^\s*o\t/;
+const BOLD_PREFIX = /^\*\*([^*]+)\*\*/;
 const OPEN_CHECKBOX = /^(?:\[ ?\]|\( \)|[☐□◻⬜◯🔲])\uFE0F? ?/u;
 const TICKED_CHECKBOX =
   /^(?:\[[x✓✔v]\]|\(x\)|[☑☒✅✓✔])\uFE0F? ?| ?[☑✅✓✔]\uFE0F?$/i;
@@ -58,7 +61,10 @@ export function isTitle(content: string): boolean {
 
 /** Removes a chat's prefix and the list markers: a bullet or number, a checkbox and a strikethrough. */
 export function stripMarkers(line: string): LineContent {
-  const message = normalizeText(line).replace(CHAT_PREFIX, "");
+  const message = normalizeText(line.replace(LETTER_BULLET, "• ")).replace(
+    CHAT_PREFIX,
+    "",
+  );
   if (message.startsWith(TITLE_PREFIX))
     return {
       content: message,
@@ -71,9 +77,11 @@ export function stripMarkers(line: string): LineContent {
   const content = openText
     .replace(TICKED_CHECKBOX, "")
     .replace(STRIKETHROUGH, "$1");
+  const hasMarker = content !== message;
   return {
-    content,
-    hasMarker: content !== message,
+    // Without a marker, bold text is a heading.
+    content: hasMarker ? content.replace(BOLD_PREFIX, "$1") : content,
+    hasMarker,
     hasBullet: openText !== message,
     isDone: content !== openText,
   };

@@ -1,7 +1,9 @@
 import fc from "fast-check";
 
+import { getPastedItems } from "@test/getPastedItems";
+
 import { normalizeText } from "../text/normalizeText";
-import { getPastedItems, parseListText } from "./parseListText";
+import { parseListText } from "./parseListText";
 
 function parseItems(text: string, storeNames?: string[]) {
   return getPastedItems(parseListText(text, ".", storeNames));
@@ -20,6 +22,13 @@ test.each([
   "* Milk\n* 2 kg Potatoes",
   "\t•\tMilk\n\t•\t2 kg Potatoes",
   "\uF0B7\tMilk\n\uF0B7\t2 kg Potatoes",
+  "o\tMilk\no\t2 kg Potatoes",
+  "→ Milk\n➡️ 2 kg Potatoes",
+  "👉 Milk\n🔹2 kg Potatoes",
+  "1️⃣ Milk\n2️⃣ 2 kg Potatoes",
+  "a) Milk\nb) 2 kg Potatoes",
+  "- **Milk**\n- **Potatoes**, 2 kg",
+  "Milk\n2 kg, Potatoes",
   "1. Milk\n2. 2 kg Potatoes",
   "1)\tMilk\n2)\tPotatoes, 2 kg",
   "- [ ] Milk\n- [ ] 2 kg Potatoes\n- [ ]",

@@ -1,6 +1,6 @@
 import { parseNoteLines } from "./parseNoteLines";
 import { parseTableLines } from "./parseTableLines";
-import type { PastedItem, PastedLine } from "./types";
+import type { PastedLine } from "./types";
 
 const LINE_ENDING = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 
@@ -18,8 +18,4 @@ export function parseListText(
     parseTableLines(lines, decimalSeparator) ??
     parseNoteLines(lines, decimalSeparator, storeNames)
   );
-}
-
-export function getPastedItems(lines: PastedLine[]): PastedItem[] {
-  return lines.flatMap((line) => (line.kind === "item" ? line.item : []));
 }

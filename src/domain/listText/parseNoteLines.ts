@@ -45,10 +45,15 @@ function readLines(lines: string[], storeNames: string[]): NoteLine[] {
   });
 }
 
-/** Leading integers that count 1, 2, 3, 4 through the whole text are numbering, not quantities. */
+/**
+ * Leading integers that count 1, 2, 3, 4 through the whole text are numbering, not quantities.
+ * They are removed from `text` too, because a flagged line is parsed again without its neighbours.
+ */
 function stripNumbering(lines: NoteLine[]): NoteLine[] {
+  // A line that is too long has no `content`, but its number counts.
+  const getNumberedText = (line: NoteLine): string => line.content || line.text;
   const matches = lines
-    .map((line) => LEADING_INTEGER.exec(line.content))
+    .map((line) => LEADING_INTEGER.exec(getNumberedText(line)))
     .filter((match) => match !== null);
   const isNumbered =
     matches.length >= MIN_NUMBERED_LINE_COUNT &&
@@ -60,6 +65,7 @@ function stripNumbering(lines: NoteLine[]): NoteLine[] {
   return isNumbered
     ? lines.map((line) => ({
         ...line,
+        text: getNumberedText(line).replace(LEADING_INTEGER, "$1"),
         content: line.content.replace(LEADING_INTEGER, "$1"),
       }))
     : lines;

@@ -1,4 +1,6 @@
-import { getPastedItems, parseListText } from "./parseListText";
+import { getPastedItems } from "@test/getPastedItems";
+
+import { parseListText } from "./parseListText";
 
 function parseItems(...rows: string[]) {
   return getPastedItems(parseListText(rows.join("\r\n"), "."));

@@ -46,6 +46,7 @@ test.each([
 test.each([
   "milk",
   "7up",
+  "2027 calendar",
   "7 up",
   "2% milk",
   "2 % milk",

@@ -12,7 +12,7 @@ export type TypedItem = { name: string; amount: Amount | undefined };
 const ATTRIBUTE_PATTERN =
   "%|percent|inch|cm|mm|mg|ply|watt|volt|w|v|pk|ct|count|hour|minute|day|months?|years?|spice|grain|seed|(?:in|to|or|for|-|–|&|and) \\d+|(?:cheese|bean) (?:pizza|sauce|salad|chill?i|soup|blend|mix)";
 const PRODUCT_PATTERN =
-  "7 up|7 seas|5 alive|9 lives|3 musketeers|1000 island|100 grand|19 crimes|1664|0 flour|(?:a|\\d+) pound cakes?";
+  "7 up|7 seas|5 alive|9 lives|3 musketeers|1000 island|100 grand|19 crimes|1664|20[1-3]\\d|0 flour|(?:a|\\d+) pound cakes?";
 /** "6 pack" is the size of one pack, unlike "6 packs" and "1 pack". */
 const PACK_SIZE = /^(?!1\D|a |one )\w+ ?(?:pack|piece)$/i;
 const NUMERIC_NAME = new RegExp(
@@ -29,7 +29,7 @@ const COMPOUND_AMOUNT = new RegExp(
 const AMOUNT_EXPRESSIONS = [
   `,? ([x×] ?(?:${MEASURE_PATTERN}|${NUMBER_PATTERN}))$`,
   `^(${NUMBER_PATTERN} ?[x×])(?: |(?=${MEASURE_PATTERN} ))`,
-  `^(${MEASURE_PATTERN}|[x×]${NUMBER_PATTERN}) (?:of )?`,
+  `^(${MEASURE_PATTERN}|[x×]${NUMBER_PATTERN})[,:]? (?:of )?`,
   `^(${NUMBER_PATTERN}) `,
   `[,:]? (${MEASURE_PATTERN})$`,
   `[,:] (${NUMBER_PATTERN})$`,
