@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
 
 import { Button } from "@components/buttons/Button";
 import { ButtonRow } from "@components/buttons/ButtonRow";
 import { IconButton } from "@components/buttons/IconButton";
 import { FormSection } from "@components/forms/FormSection";
+import { QrCode } from "@components/media/QrCode";
 import { AppText } from "@components/typography/AppText";
 import { lightColors, radii, spacing } from "@constants/theme";
 import { useServices } from "@contexts/ServicesProvider";
@@ -74,8 +74,8 @@ export function InvitationControls({
             aria-label="Invitation QR code"
             style={styles.quietZone}
           >
-            <QRCode
-              value={qrCodeUrl}
+            <QrCode
+              text={qrCodeUrl}
               size={QR_CODE_SIZE}
               color={lightColors.text}
             />
