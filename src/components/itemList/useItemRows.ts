@@ -17,6 +17,9 @@ const LIST_PROPS = {
   strictMode: true,
   initialNumToRender: 14,
   windowSize: 5,
+  // Mounting a row is slow, so short batches keep a tap from waiting behind one.
+  maxToRenderPerBatch: 4,
+  updateCellsBatchingPeriod: 16,
   onScrollBeginDrag: Keyboard.dismiss,
   keyboardShouldPersistTaps: "handled",
   itemLayoutAnimation: LinearTransition.duration(MOTION_DURATION_MS),

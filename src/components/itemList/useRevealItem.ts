@@ -5,19 +5,27 @@ import type { Item } from "@domain/items/types";
 
 import type { Row } from "./buildRows";
 
-/** Time for a new row to be measured. */
+/** Time for new rows to be measured. */
 const LAYOUT_DELAY_MS = 120;
+const MAX_ATTEMPT_COUNT = 25;
+/** Scrolling to a row mounts every unmeasured row before it. */
+const MAX_UNMEASURED_ROW_COUNT = 100;
 
-export type RevealProps = Pick<FlatListProps<Row>, "onScrollToIndexFailed"> & {
-  ref: RefObject<FlatList<Row> | null>;
-};
+export type RevealProps = Pick<
+  FlatListProps<Row>,
+  "onScrollToIndexFailed" | "onTouchStart"
+> & { ref: RefObject<FlatList<Row> | null> };
 
-/** Scrolls to the row of `item` whenever `item` changes. Returns the props for the list. */
+/**
+ * Scrolls to the row of `item` whenever `item` changes, unless it lies more than
+ * MAX_UNMEASURED_ROW_COUNT rows past the measured ones. Returns the props for the list.
+ */
 export function useRevealItem(
   rows: Row[],
   item: Item | undefined,
 ): RevealProps {
   const listRef = useRef<FlatList<Row>>(null);
+  const needsAttemptRef = useRef(false);
 
   const scrollToItem = useEffectEvent((itemId: string) => {
     const index = rows.findIndex(
@@ -29,14 +37,37 @@ export function useRevealItem(
 
   useEffect(() => {
     if (!item) return undefined;
-    const timeout = setTimeout(() => scrollToItem(item.id), LAYOUT_DELAY_MS);
-    return () => clearTimeout(timeout);
+    let attemptCount = 0;
+    needsAttemptRef.current = true;
+    const interval = setInterval(() => {
+      if (!needsAttemptRef.current || attemptCount === MAX_ATTEMPT_COUNT) {
+        clearInterval(interval);
+        return;
+      }
+      attemptCount += 1;
+      needsAttemptRef.current = false;
+      scrollToItem(item.id);
+    }, LAYOUT_DELAY_MS);
+    return () => clearInterval(interval);
   }, [item]);
 
   return {
     ref: listRef,
-    // A row outside the rendered window has no measured offset, so it is estimated.
-    onScrollToIndexFailed: ({ index, averageItemLength }) =>
-      listRef.current?.scrollToOffset({ offset: index * averageItemLength }),
+    // The list ends at its last measured row. Scrolling there mounts more rows for the next attempt.
+    onScrollToIndexFailed({
+      index,
+      highestMeasuredFrameIndex,
+      averageItemLength,
+    }) {
+      if (index - highestMeasuredFrameIndex > MAX_UNMEASURED_ROW_COUNT) return;
+      needsAttemptRef.current = true;
+      listRef.current?.scrollToOffset({
+        offset: index * averageItemLength,
+        animated: false,
+      });
+    },
+    onTouchStart() {
+      needsAttemptRef.current = false;
+    },
   };
 }
