@@ -1,3 +1,4 @@
+import { groupByKey } from "../groupByKey";
 import { groupItemsByStore } from "../items/groupItems";
 import type { Item } from "../items/types";
 import { isDefaultAmount } from "../quantity/arithmetic";
@@ -90,11 +91,9 @@ export function recordTrips(
   const listIds = new Set(
     doneItems.filter(isNewPurchase).map((item) => item.listId),
   );
+  const itemsByListId = groupByKey(items, (item) => item.listId);
   const groups = [...listIds].flatMap((listId) =>
-    groupItemsByStore(
-      items.filter((item) => item.listId === listId),
-      getStoreIndex(listId),
-    ),
+    groupItemsByStore(itemsByListId.get(listId) ?? [], getStoreIndex(listId)),
   );
   let ranks = getWalkingRanks(history);
   for (const group of groups) {

@@ -1,3 +1,4 @@
+import { groupByKey } from "../groupByKey";
 import { addAmounts } from "../quantity/arithmetic";
 import { getNameKey } from "../text/normalizeText";
 import type { Item } from "./types";
@@ -15,18 +16,22 @@ function compareByCreation(first: Item, second: Item): number {
  */
 export function findDuplicatePairs(items: Item[]): Map<string, DuplicatePair> {
   const pairsByItemId = new Map<string, DuplicatePair>();
-  const originalsByNameKey = new Map<string, Item[]>();
-  const openItems = items.filter((item) => !item.checked);
+  const openItemsByNameKey = groupByKey(
+    items.filter((item) => !item.checked),
+    (item) => getNameKey(item.name),
+  );
 
-  for (const item of openItems.sort(compareByCreation)) {
-    const nameKey = getNameKey(item.name);
-    const originals = originalsByNameKey.get(nameKey) ?? [];
-    const original = originals.find((other) => addAmounts(other, item));
-    if (original) {
-      const pair = { original, duplicate: item };
-      pairsByItemId.set(original.id, pair).set(item.id, pair);
-    } else {
-      originalsByNameKey.set(nameKey, [...originals, item]);
+  for (const sameNamedItems of openItemsByNameKey.values()) {
+    if (sameNamedItems.length === 1) continue;
+    const originals: Item[] = [];
+    for (const item of sameNamedItems.sort(compareByCreation)) {
+      const original = originals.find((other) => addAmounts(other, item));
+      if (original) {
+        const pair = { original, duplicate: item };
+        pairsByItemId.set(original.id, pair).set(item.id, pair);
+      } else {
+        originals.push(item);
+      }
     }
   }
   return pairsByItemId;

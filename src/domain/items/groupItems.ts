@@ -1,3 +1,4 @@
+import { groupByKey } from "../groupByKey";
 import { compareBySortIndex } from "../records/sortOrder";
 import { findStoreById, type StoreIndex } from "../stores/storeIndex";
 import type { Store } from "../stores/types";
@@ -11,14 +12,13 @@ export function groupItemsByStore(
   items: Item[],
   storeIndex: StoreIndex,
 ): ItemGroup[] {
-  const itemsByStore = new Map<Store | undefined, Item[]>(
-    [...storeIndex.stores, undefined].map((store) => [store, []]),
+  const itemsByStore = groupByKey(items, (item) =>
+    findStoreById(storeIndex, item.storeId),
   );
-  for (const item of [...items].sort(compareBySortIndex)) {
-    itemsByStore.get(findStoreById(storeIndex, item.storeId))?.push(item);
-  }
-  return Array.from(itemsByStore, ([store, groupItems]) => ({
-    store,
-    items: groupItems,
-  })).filter((group) => group.items.length > 0);
+  return [...storeIndex.stores, undefined].flatMap((store) => {
+    const groupItems = itemsByStore.get(store);
+    return groupItems
+      ? { store, items: groupItems.sort(compareBySortIndex) }
+      : [];
+  });
 }

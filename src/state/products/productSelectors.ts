@@ -42,8 +42,8 @@ export function selectLookupCodes(
 const selectLinkedItemsOfList = createSelector(
   [(list: ShoppingList) => list.items.records],
   (itemsById) =>
-    Object.values(itemsById).filter((item) =>
-      /^\d+$/.test(item.productId ?? ""),
+    Object.values(itemsById).filter(
+      ({ productId }) => productId !== null && /^\d+$/.test(productId),
     ),
 );
 
