@@ -1,9 +1,15 @@
 import { fromByteArray } from "base64-js";
+import { randomUUID } from "expo-crypto";
 import { deflateSync, strToU8 } from "fflate";
 
 import { EMPTY_HISTORY } from "@domain/history/history";
-import type { ReplicaContent } from "@domain/iCloud/types";
-import { createCollection } from "@domain/records/collection";
+import type { ListContent, ReplicaContent } from "@domain/iCloud/types";
+import {
+  createCollection,
+  mergeIntoCollection,
+} from "@domain/records/collection";
+import { editRecord } from "@domain/records/editRecord";
+import { createNonce } from "@state/editContext";
 import { SCHEMA_VERSION } from "@storage/envelope";
 import { encodeReplica } from "@storage/replicaCodec";
 
@@ -21,6 +27,22 @@ export function encodeSampleReplica(
       ...content,
     },
   });
+}
+
+export function checkOffEveryTenthItem(list: ListContent): ListContent {
+  const now = Date.now();
+  const context = {
+    now,
+    nonce: createNonce(),
+    authorId: "",
+    createId: randomUUID,
+  };
+  const checkedItems = Object.values(list.items.records)
+    .filter((_, index) => index % 10 === 0)
+    .map((item) =>
+      editRecord(item, { checked: true, checkedAt: now }, context),
+    );
+  return { ...list, items: mergeIntoCollection(list.items, checkedItems) };
 }
 
 /** Returns a replica as a later version of the app would write it. */

@@ -84,7 +84,11 @@ export function DevPanel({
             onPress={eraseData}
           />
         </Card>
-        <ICloudControls syncStore={services.syncStore} onClose={onClose} />
+        <ICloudControls
+          syncStore={services.syncStore}
+          getState={runtime.reduxStore.getState}
+          onClose={onClose}
+        />
         <Card dividerInset={MENU_ROW_INSET}>
           {TEST_ACCOUNT_NAMES.map((name) => (
             <MenuRow

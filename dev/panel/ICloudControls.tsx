@@ -3,11 +3,14 @@ import type { ReactElement } from "react";
 import { MENU_ROW_INSET, MenuRow } from "@components/buttons/MenuRow";
 import { Card } from "@components/layout/Card";
 import type { IconName } from "@components/media/Icon";
+import { selectReplicaContent } from "@state/iCloud/iCloudSelectors";
+import type { RootState } from "@state/reduxStore";
 import { getReplicaKey } from "@sync/iCloud/keys";
 
 import { QUOTA_BYTE_COUNT } from "../iCloud/memoryCloud";
 import type { MemorySyncStore } from "../iCloud/memorySyncStore";
 import {
+  checkOffEveryTenthItem,
   encodeNewerReplica,
   encodeSampleReplica,
 } from "../iCloud/sampleReplicas";
@@ -16,7 +19,7 @@ import { loadAccountName } from "../sharing/devSettings";
 type Control = {
   icon: IconName;
   label: string;
-  applyChange: (syncStore: MemorySyncStore) => unknown;
+  applyChange: (syncStore: MemorySyncStore, state: RootState) => unknown;
 };
 
 async function addReplica(
@@ -67,6 +70,20 @@ const CONTROLS: Control[] = [
       ),
   },
   {
+    icon: "cellphone-check",
+    label: "Add a phone with check-offs",
+    async applyChange(syncStore, state) {
+      // Two replicas of a very large household exceed the quota.
+      syncStore.cloud.maxByteCount = Infinity;
+      const content = selectReplicaContent(state);
+      const lists = content.lists.map(checkOffEveryTenthItem);
+      await addReplica(
+        syncStore,
+        await encodeSampleReplica({ ...content, lists }),
+      );
+    },
+  },
+  {
     icon: "cellphone-arrow-down",
     label: "Add a phone with a newer app",
     applyChange: (syncStore) => addReplica(syncStore, encodeNewerReplica()),
@@ -82,10 +99,15 @@ const CONTROLS: Control[] = [
   },
 ];
 
-type ICloudControlsProps = { syncStore: MemorySyncStore; onClose: () => void };
+type ICloudControlsProps = {
+  syncStore: MemorySyncStore;
+  getState: () => RootState;
+  onClose: () => void;
+};
 
 export function ICloudControls({
   syncStore,
+  getState,
   onClose,
 }: ICloudControlsProps): ReactElement {
   return (
@@ -96,7 +118,7 @@ export function ICloudControls({
           icon={icon}
           label={label}
           onPress={() => {
-            applyChange(syncStore);
+            applyChange(syncStore, getState());
             onClose();
           }}
         />
