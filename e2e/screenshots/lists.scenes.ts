@@ -60,6 +60,16 @@ defineScenes({
     await page.goto("/");
     await getButton(page, "Try again").waitFor();
   },
+  "render-error": async (page) => {
+    await page.goto("/?sample=1");
+    await page.waitForFunction(() => localStorage.getItem("punnet:iCloudLink"));
+    // An item row normalises its name to find its picture.
+    await page.evaluate(() => {
+      Object.assign(String.prototype, { normalize: undefined });
+    });
+    await getButton(page, "Weekly shop").click();
+    await getButton(page, "Try again").waitFor();
+  },
   "dev-panel": async (page) => {
     await page.goto("/?panel=1");
     await getButton(page, "Close dev panel").waitFor();
