@@ -2,6 +2,13 @@ import { AccessibilityInfo, Appearance, TextInput } from "react-native";
 
 const MAX_TAP_DISTANCE = 10;
 const BLUR_SUPPRESSION_MS = 200;
+const PHONE_STYLES = `
+  * { scrollbar-width: none }
+  body { user-select: none }
+  input, textarea { outline: none }
+  /* Yoga's defaults for text, which react-native-web applies to views only. */
+  :where([dir="auto"]) { flex-shrink: 0; min-width: 0; max-width: 100% }
+`;
 
 /** On a phone, pressing a button leaves the focused text field focused. */
 function preserveInputFocus(event: MouseEvent): void {
@@ -80,7 +87,6 @@ export function installBrowserShims(): void {
   Object.assign(Appearance, { setColorScheme: () => {} });
 
   const style = document.createElement("style");
-  style.textContent =
-    "input, textarea { outline: none } body { user-select: none } * { scrollbar-width: none }";
+  style.textContent = PHONE_STYLES;
   document.head.append(style);
 }

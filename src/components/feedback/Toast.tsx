@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 import Animated, { FadeInDown, FadeOut } from "react-native-reanimated";
 
 import { MOTION_DURATION_MS, radii, sizes, spacing } from "@constants/theme";
@@ -9,10 +10,14 @@ import type { LabelledAction } from "../buttons/accessibilityActions";
 import { Touchable } from "../buttons/Touchable";
 import { AppText } from "../typography/AppText";
 
+/** The action wraps below the message when it would leave the message less than this width. */
+const MIN_MESSAGE_WIDTH = 110;
+
 type ToastProps = { message: string; action?: LabelledAction };
 
 export function Toast({ message, action }: ToastProps): ReactElement {
   const styles = useStyles(themedStyles);
+  const { fontScale } = useWindowDimensions();
   useAnnouncement(message);
   return (
     <Animated.View
@@ -25,7 +30,7 @@ export function Toast({ message, action }: ToastProps): ReactElement {
         variant="label"
         weight="regular"
         color="toastText"
-        style={styles.message}
+        style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
       >
         {message}
       </AppText>
@@ -47,15 +52,22 @@ export function Toast({ message, action }: ToastProps): ReactElement {
 const themedStyles = createThemedStyles((colors) => ({
   toast: {
     flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    justifyContent: "flex-end",
     minHeight: sizes.button,
     borderRadius: radii.card,
     backgroundColor: colors.toast,
   },
   message: {
-    flex: 1,
+    flexGrow: 1,
     alignSelf: "center",
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  action: { justifyContent: "center", paddingHorizontal: spacing.lg },
+  action: {
+    justifyContent: "center",
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+  },
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { radii, sizes, spacing } from "@constants/theme";
 import { useAnnouncement } from "@hooks/useAnnouncement";
@@ -9,6 +9,9 @@ import type { LabelledAction } from "../buttons/accessibilityActions";
 import { Touchable } from "../buttons/Touchable";
 import { Icon } from "../media/Icon";
 import { AppText } from "../typography/AppText";
+
+/** The action wraps below the text when it would leave the text less than this width. */
+const MIN_TEXT_WIDTH = 110;
 
 type WarningBannerProps = {
   title: string;
@@ -22,11 +25,12 @@ export function WarningBanner({
   action,
 }: WarningBannerProps): ReactElement {
   const styles = useStyles(themedStyles);
+  const { fontScale } = useWindowDimensions();
   useAnnouncement(`${title}. ${message}`);
   return (
     <View role="alert" style={styles.banner}>
       <Icon name="alert-outline" size={22} color="warningText" />
-      <View style={styles.text}>
+      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText variant="label" weight="bold">
           {title}
         </AppText>
@@ -50,15 +54,17 @@ export function WarningBanner({
 const themedStyles = createThemedStyles((colors) => ({
   banner: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: spacing.md,
+    justifyContent: "flex-end",
+    columnGap: spacing.md,
     marginHorizontal: spacing.lg,
     marginBottom: spacing.md,
     padding: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.accentTint,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flexGrow: 1, gap: 2 },
   action: {
     alignItems: "center",
     justifyContent: "center",

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { PixelRatio, View } from "react-native";
 
-import { radii, spacing } from "@constants/theme";
+import { radii, spacing, typography } from "@constants/theme";
 import type { Item } from "@domain/items/types";
 import type { ProductDetails } from "@domain/products/types";
 import { createThemedStyles, useStyles } from "@hooks/useStyles";
@@ -10,8 +10,10 @@ import { ProductCaption } from "../products/ProductCaption";
 import { AppText } from "../typography/AppText";
 import { ItemPicture } from "./ItemPicture";
 
-/** The amount wraps below the text when it would leave the text less than this width. */
 const MIN_TEXT_WIDTH = 88;
+/** The mean width of a letter, as a fraction of the font size. */
+const LETTER_WIDTH_RATIO = 0.55;
+const LARGE_NAME_FONT_SIZE = 20;
 const LARGE_PICTURE_SIZE = 46;
 
 export type ItemSummaryProps = {
@@ -21,6 +23,13 @@ export type ItemSummaryProps = {
   isLarge?: boolean;
 };
 
+/** Estimates the width that keeps each word of `name` whole. The amount wraps below text that would get less. */
+function getMinTextWidth(name: string, fontSize: number): number {
+  const letterCount = Math.max(...name.split(" ").map((word) => word.length));
+  const wordWidth = letterCount * fontSize * LETTER_WIDTH_RATIO;
+  return Math.max(MIN_TEXT_WIDTH, wordWidth) * PixelRatio.getFontScale();
+}
+
 /** An item's picture, name, product, note and amount, in one row. */
 export function ItemSummary({
   item,
@@ -29,6 +38,9 @@ export function ItemSummary({
   isLarge,
 }: ItemSummaryProps): ReactElement {
   const styles = useStyles(themedStyles);
+  const nameFontSize = isLarge
+    ? LARGE_NAME_FONT_SIZE
+    : typography.body.fontSize;
   return (
     <View style={styles.summary}>
       <View style={item.checked && styles.checkedPicture}>
@@ -42,7 +54,7 @@ export function ItemSummary({
         <View
           style={[
             styles.text,
-            { flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale() },
+            { flexBasis: getMinTextWidth(item.name, nameFontSize) },
           ]}
         >
           <AppText
@@ -91,7 +103,7 @@ const themedStyles = createThemedStyles((colors) => ({
     rowGap: spacing.xs,
   },
   text: { flexGrow: 1, flexShrink: 1 },
-  largeName: { fontSize: 20, lineHeight: 25 },
+  largeName: { fontSize: LARGE_NAME_FONT_SIZE, lineHeight: 25 },
   checkedName: { textDecorationLine: "line-through" },
   amountPill: {
     maxWidth: "100%",

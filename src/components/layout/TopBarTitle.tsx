@@ -5,6 +5,9 @@ import { useIsNarrowScreen } from "@hooks/useIsNarrowScreen";
 
 import { AppText } from "../typography/AppText";
 
+/** Beside three buttons, a larger title would have room for one short word. */
+const MAX_TITLE_FONT_SCALE = 1.5;
+
 /** The title of a TopBar that has a caption below it. */
 export function TopBarTitle({ children }: { children: string }): ReactElement {
   const isNarrowScreen = useIsNarrowScreen();
@@ -13,6 +16,7 @@ export function TopBarTitle({ children }: { children: string }): ReactElement {
       role="heading"
       variant="heading"
       numberOfLines={1}
+      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
       style={[styles.title, isNarrowScreen && styles.narrowTitle]}
     >
       {children}
