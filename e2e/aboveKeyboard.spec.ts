@@ -1,5 +1,8 @@
+import { BARCODES } from "@dev/products/cannedReplies";
+
 import { getButton, getField, openSampleList } from "./support/actions";
 import { expect, test } from "./support/fixtures";
+import { openScanner, typeBarcode } from "./support/scanning";
 
 /** What a small phone has left above its keyboard. */
 const VIEWPORT = { width: 375, height: 400 };
@@ -50,4 +53,19 @@ test("the note field and Save are visible and work on the first tap", async ({
   await page.keyboard.type("Semi-skimmed");
   await getButton(page, "Save").click();
   await expect(getButton(page, "Edit Milk")).toContainText("Semi-skimmed");
+});
+
+test("a product preview with typed text can be left by a tap on the top bar", async ({
+  page,
+}) => {
+  await page.setViewportSize(VIEWPORT);
+  await page.context().grantPermissions([]);
+  await openScanner(page);
+  await typeBarcode(page, BARCODES.unknown);
+  await getField(page, "Item name").fill("Yogurt");
+  await expect(getButton(page, "Add to list")).toBeInViewport(FULLY_VISIBLE);
+
+  await getButton(page, "Close sheet").click({ position: { x: 38, y: 34 } });
+
+  await expect(getButton(page, "Discard")).toBeInViewport(FULLY_VISIBLE);
 });

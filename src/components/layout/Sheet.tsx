@@ -23,6 +23,8 @@ import { SheetScrollView } from "./SheetScrollView";
 
 const ANIMATION_CONFIG = { duration: 250 };
 const PAN_ACTIVATION_OFFSET: [number, number] = [-16, 16];
+/** A sheet without a Close button leaves this much of its scrim to tap, enough to show the buttons of a top bar. */
+const MIN_SCRIM_HEIGHT = 64;
 
 type SheetProps = PropsWithChildren<{
   /** Shown beside a Close button. Without it the sheet has no header. */
@@ -64,10 +66,9 @@ export function Sheet({
   }
   useBackInterception(requestClose);
 
-  const bounds = {
-    maxHeight: windowHeight - insets.top - spacing.sm,
-    paddingBottom: Math.max(keyboardHeight, insets.bottom) + spacing.md,
-  };
+  const topMargin = title === undefined ? MIN_SCRIM_HEIGHT : spacing.sm;
+  const maxHeight = windowHeight - insets.top - topMargin;
+  const paddingBottom = Math.max(keyboardHeight, insets.bottom) + spacing.md;
   return (
     <>
       <Scrim
@@ -97,7 +98,7 @@ export function Sheet({
             role="dialog"
             aria-label={title}
             onAccessibilityEscape={requestClose}
-            style={bounds}
+            style={{ maxHeight }}
           >
             <View style={styles.handle} />
             {title !== undefined && (
@@ -121,7 +122,7 @@ export function Sheet({
             <SheetScrollView saveAttemptCount={saveAttemptCount}>
               {children}
             </SheetScrollView>
-            <View style={styles.footer}>
+            <View style={[styles.footer, { paddingBottom }]}>
               {isConfirmingDiscard ? (
                 <DiscardPrompt
                   onCancel={() => setIsConfirmingDiscard(false)}

@@ -8,13 +8,13 @@ import {
 import {
   type HostInstance,
   type LayoutChangeEvent,
-  StyleSheet,
   TextInput,
   View,
 } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 
 import { spacing } from "@constants/theme";
+import { createThemedStyles, useStyles } from "@hooks/useStyles";
 
 import { ErrorRevealContext } from "./useErrorReveal";
 
@@ -23,11 +23,13 @@ export function SheetScrollView({
   saveAttemptCount,
   children,
 }: PropsWithChildren<{ saveAttemptCount: number }>): ReactElement {
+  const styles = useStyles(themedStyles);
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const isRevealPendingRef = useRef(false);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = Math.round(contentHeight) > Math.round(viewportHeight);
 
   function centerView(view: HostInstance | null, visibleHeight: number): void {
     if (!contentRef.current) return;
@@ -63,10 +65,10 @@ export function SheetScrollView({
     <ScrollView
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
-      scrollEnabled={Math.round(contentHeight) > Math.round(viewportHeight)}
+      scrollEnabled={isOverflowing}
       onLayout={handleLayout}
       onContentSizeChange={(_width, height) => setContentHeight(height)}
-      style={styles.scrollView}
+      style={[styles.scrollView, isOverflowing && styles.overflowing]}
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>
         <ErrorRevealContext value={{ revealError, saveAttemptCount }}>
@@ -77,11 +79,13 @@ export function SheetScrollView({
   );
 }
 
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0 },
+const themedStyles = createThemedStyles((colors) => ({
+  scrollView: { flexGrow: 0, borderBottomWidth: 1, borderColor: colors.sheet },
+  // The line shows that the content continues, even when it is cut between two rows.
+  overflowing: { borderColor: colors.handle },
   content: {
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xs,
   },
-});
+}));

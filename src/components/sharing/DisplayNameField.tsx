@@ -9,6 +9,7 @@ export function DisplayNameField(
     <NameField
       aria-label="Your name"
       label="Your name, as the others will see it"
+      placeholder="First name"
       autoCapitalize="words"
       autoComplete="given-name"
       autoCorrect={false}

@@ -54,6 +54,7 @@ export function ProductPreviewSheet({
     <Sheet
       scrimOpacity={isOverViewfinder ? 0 : 1}
       hasUnsavedChanges={form.hasTypedText}
+      saveAttemptCount={form.saveAttemptCount}
       onClose={() => onClose()}
       actions={
         <>

@@ -31,6 +31,7 @@ export type ScanForm = {
   isRejected: boolean;
   isAlreadyOnList: boolean;
   hasTypedText: boolean;
+  saveAttemptCount: number;
   storeSelection: StoreSelection;
   setName: (name: string) => void;
   toggleRejection: () => void;
@@ -49,7 +50,7 @@ export function useScanForm(
   const storeSelection = useStoreSelection(target.listId, defaults.storeId);
   const [isRejected, setIsRejected] = useState(defaults.isRejected);
   const [typedName, setTypedName] = useState<string>();
-  const [hasAddAttempt, setHasAddAttempt] = useState(false);
+  const [saveAttemptCount, setSaveAttemptCount] = useState(0);
   const [addError, setAddError] = useState<string>();
 
   const productName = details?.name ? getItemName(details.name) : undefined;
@@ -68,7 +69,7 @@ export function useScanForm(
   }
 
   function submitItem(): Item | undefined {
-    setHasAddAttempt(true);
+    setSaveAttemptCount(saveAttemptCount + 1);
     if (nameError) return undefined;
     const store = storeSelection.confirmSelection();
     if (!store.ok) return undefined;
@@ -90,7 +91,7 @@ export function useScanForm(
     lookupState === "loading" || (productName !== undefined && !customName);
   return {
     name,
-    nameError: hasAddAttempt ? nameError : undefined,
+    nameError: saveAttemptCount > 0 ? nameError : undefined,
     addError,
     isNameVisible: isRejected || typedName !== undefined || !isNamedByLookup,
     isNameRequired,
@@ -100,6 +101,7 @@ export function useScanForm(
       (item) => !item.checked && isDuplicate(item, { name: itemName, barcode }),
     ),
     hasTypedText: Boolean(typedName || storeSelection.newStoreName),
+    saveAttemptCount,
     storeSelection,
     setName: setTypedName,
     toggleRejection,

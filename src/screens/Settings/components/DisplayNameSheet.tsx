@@ -26,7 +26,7 @@ export function DisplayNameSheet({
         <Button label="Save" isWide isBusy={isRunning} onPress={saveName} />
       }
     >
-      <DisplayNameField {...fieldProps} onSubmitEditing={saveName} />
+      <DisplayNameField {...fieldProps} autoFocus onSubmitEditing={saveName} />
     </Sheet>
   );
 }

@@ -27,6 +27,7 @@ export function StoreEditorSheet({
   const stores = useAppSelector(selectSortedStores);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const [error, setError] = useState<string>();
+  const [saveAttemptCount, setSaveAttemptCount] = useState(0);
   const { draft, changedFields, hasChanges, updateDraft } = useDraft({
     name: store?.name ?? "",
     colorIndex: store?.colorIndex ?? getNextColorIndex(stores),
@@ -38,6 +39,7 @@ export function StoreEditorSheet({
   }
 
   function handleSave(): void {
+    setSaveAttemptCount(saveAttemptCount + 1);
     const result = dispatch(
       store ? updateStore(store.id, changedFields) : createStore(draft),
     );
@@ -58,6 +60,7 @@ export function StoreEditorSheet({
     <Sheet
       title={store ? "Edit store" : "New store"}
       hasUnsavedChanges={hasChanges}
+      saveAttemptCount={saveAttemptCount}
       onClose={onClose}
       actions={
         <>

@@ -40,7 +40,11 @@ export function SignInSheet({
         text="Sign in once to shop together. Punnet never sees your e-mail address, only the name you choose."
         isOffline={!isOnline}
       />
-      <DisplayNameField {...fieldProps} onSubmitEditing={handleSubmit} />
+      <DisplayNameField
+        {...fieldProps}
+        autoFocus={fieldProps.value === ""}
+        onSubmitEditing={handleSubmit}
+      />
     </Sheet>
   );
 }
