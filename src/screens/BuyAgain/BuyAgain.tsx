@@ -6,15 +6,15 @@ import { ConfirmationSheet } from "@components/feedback/ConfirmationSheet";
 import { EmptyState } from "@components/feedback/EmptyState";
 import { ScreenFrame } from "@components/layout/ScreenFrame";
 import { TopBar } from "@components/layout/TopBar";
+import { TopBarTitle } from "@components/layout/TopBarTitle";
 import { StorageBanner } from "@components/notices/StorageBanner";
 import { ToastHost } from "@components/notices/ToastHost";
 import { AppText } from "@components/typography/AppText";
 import type { RootScreenProps } from "@constants/navigation";
-import { isAccessRevoked } from "@domain/sharing/membership";
 import { forgetName, learnFromDoneItems } from "@state/history/historyThunks";
-import { useAppDispatch, useAppSelector } from "@state/hooks";
+import { useEditableList } from "@hooks/useEditableList";
+import { useAppDispatch } from "@state/hooks";
 import { addUsualItems } from "@state/items/addItemThunks";
-import { selectList } from "@state/lists/listSelectors";
 import { toastShown } from "@state/toast/toastSlice";
 
 import { LastTripBar } from "./components/LastTripBar";
@@ -28,15 +28,13 @@ export function BuyAgain({
 }: RootScreenProps<"BuyAgain">): ReactElement {
   const { listId } = route.params;
   const dispatch = useAppDispatch();
-  const list = useAppSelector((state) => selectList(state, listId));
+  const list = useEditableList(listId);
   const usualItems = useUsualItems(listId, MAX_USUAL_ITEM_COUNT);
   const [nameToForget, setNameToForget] = useState<string>();
-  const isListEditable = list !== undefined && !isAccessRevoked(list);
 
   useLayoutEffect(() => {
-    if (isListEditable) dispatch(learnFromDoneItems());
-    else navigation.goBack();
-  }, [dispatch, isListEditable, navigation]);
+    dispatch(learnFromDoneItems());
+  }, [dispatch]);
 
   /** Returns whether the names were added. */
   function addNames(names: string[]): boolean {
@@ -63,9 +61,7 @@ export function BuyAgain({
       }
     >
       <TopBar onBack={() => navigation.goBack()}>
-        <AppText role="heading" variant="heading">
-          Buy again
-        </AppText>
+        <TopBarTitle>Buy again</TopBarTitle>
         <AppText variant="caption" color="mutedText" numberOfLines={1}>
           {list?.header.name}
         </AppText>

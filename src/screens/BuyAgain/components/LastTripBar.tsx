@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@components/buttons/Button";
+import { BottomBar } from "@components/layout/BottomBar";
 import { AppText } from "@components/typography/AppText";
 import { spacing } from "@constants/theme";
 import { formatCount } from "@domain/text/formatCount";
-import { createThemedStyles, useStyles } from "@hooks/useStyles";
 import {
   selectLastTrip,
   selectOpenNameKeys,
@@ -21,7 +21,6 @@ export function LastTripBar({
   listId,
   onAdd,
 }: LastTripBarProps): ReactElement | null {
-  const styles = useStyles(themedStyles);
   const tripEntries = useAppSelector((state) => selectLastTrip(state, listId));
   const openNameKeys = useAppSelector((state) =>
     selectOpenNameKeys(state, listId),
@@ -32,7 +31,7 @@ export function LastTripBar({
     .filter((entry) => !openNameKeys.has(entry.nameKey))
     .map((entry) => entry.displayName);
   return (
-    <View style={styles.bar}>
+    <BottomBar>
       <AppText
         variant="caption"
         color="mutedText"
@@ -49,17 +48,10 @@ export function LastTripBar({
         disabled={names.length === 0}
         onPress={() => onAdd(names)}
       />
-    </View>
+    </BottomBar>
   );
 }
 
-const themedStyles = createThemedStyles((colors) => ({
-  bar: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-  },
+const styles = StyleSheet.create({
   summary: { paddingHorizontal: spacing.xs, textAlign: "center" },
-}));
+});

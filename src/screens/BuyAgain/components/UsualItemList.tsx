@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
-import { SectionList, StyleSheet, View } from "react-native";
+import { SectionList, StyleSheet } from "react-native";
 
 import type { UsualItem } from "@components/addBar/useUsualItems";
-import { StoreDot } from "@components/stores/StoreDot";
-import { AppText } from "@components/typography/AppText";
+import { StoreHeader } from "@components/itemList/StoreHeader";
 import { sizes, spacing } from "@constants/theme";
 import { compareBySortIndex } from "@domain/records/sortOrder";
 import type { Store } from "@domain/stores/types";
@@ -39,18 +38,11 @@ export function UsualItemList({
     <SectionList
       sections={buildSections(usualItems)}
       keyExtractor={({ suggestion }) => suggestion.name}
-      renderSectionHeader={({ section: { store } }) => (
-        <View style={styles.header}>
-          <StoreDot colorIndex={store?.colorIndex} size={12} />
-          <AppText
-            role="heading"
-            weight="bold"
-            numberOfLines={1}
-            style={styles.storeName}
-          >
-            {store?.name ?? "No store"}
-          </AppText>
-        </View>
+      renderSectionHeader={({ section: { store, data } }) => (
+        <StoreHeader
+          store={store}
+          openCount={data.filter(({ isAdded }) => !isAdded).length}
+        />
       )}
       renderItem={({ item, index, section }) => (
         <UsualItemRow
@@ -76,13 +68,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: sizes.button + spacing.xl,
   },
-  header: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
-    minHeight: sizes.touchTarget,
-    marginTop: spacing.xs,
-    paddingLeft: 6,
-  },
-  storeName: { flexShrink: 1 },
 });
