@@ -37,7 +37,7 @@ async function openJoinedList(page: Page, server: TestServer) {
 async function openRevokedList(page: Page, server: TestServer) {
   const { noor } = await openJoinedList(page, server);
   await noor.stopSharing();
-  await getButton(page, "Dismiss").waitFor();
+  await getButton(page, "Remove list").waitFor();
 }
 
 defineSharingScenes({

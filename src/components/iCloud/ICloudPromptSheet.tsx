@@ -57,7 +57,7 @@ function AccountChangeSheet({ prompt, onClose }: PromptProps): ReactElement {
         isWarning
         icon="account-switch-outline"
         title="Sync with this account?"
-        message="This phone's iCloud account has changed. Merging copies your lists, stores and history to it, and brings its own here. Until then, nothing is uploaded to iCloud."
+        message="This phone now uses a different iCloud account. You can merge your lists, stores and history with the ones it holds. Until then, nothing is uploaded to iCloud."
       />
     </Sheet>
   );

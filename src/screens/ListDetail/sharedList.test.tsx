@@ -173,7 +173,7 @@ describe("a list that is no longer shared", () => {
   });
 
   test("can be dismissed", async () => {
-    await pressButton("Dismiss");
+    await pressButton("Remove list");
 
     expect(screen.queryByText("Weekly")).toBeNull();
   });

@@ -63,6 +63,14 @@ test("a tap on an item's name checks it off", async () => {
   expect(queryButton("Done (2)")).toBeOnTheScreen();
 });
 
+test("a trip with nothing left says so", async () => {
+  await renderTrip("No store");
+
+  await pressCheckbox("Foil");
+
+  expect(screen.getByText("All done · Weekly")).toBeOnTheScreen();
+});
+
 describe("adding", () => {
   test("a new item goes to the trip's store", async () => {
     const runtime = await renderTrip();
@@ -73,6 +81,17 @@ describe("adding", () => {
     expect(getItem(runtime, "Jam").storeId).toBe(
       getItem(runtime, "Milk").storeId,
     );
+  });
+
+  test("half-typed text survives Done", async () => {
+    await renderTrip();
+    await pressButton("Add or scan an item");
+    fillField("Add an item", "Marma");
+
+    await pressButton("Done adding");
+    await pressButton("Add or scan an item");
+
+    expect(screen.getByDisplayValue("Marma")).toBeOnTheScreen();
   });
 
   test("an item that goes to its usual store can be bought here", async () => {

@@ -91,7 +91,7 @@ export function useInvitationContent({
           isWarning: true,
           icon: "cloud-outline",
           title: "Sign in to iCloud to join",
-          message: `${ownerDisplayName} invited you to ${listName}. Sign in at the top of your phone's Settings, and check that iCloud Drive is on.`,
+          message: `${ownerDisplayName} invited you to ${listName}. Sign in at the top of your phone's Settings, and turn on iCloud Drive.`,
         },
         buttonProps: {
           label: "Open Settings",

@@ -6,7 +6,7 @@ import { EmptyState } from "@components/feedback/EmptyState";
 import { FieldError } from "@components/forms/FieldError";
 import { ScreenFrame } from "@components/layout/ScreenFrame";
 import { TopBar } from "@components/layout/TopBar";
-import { AppText } from "@components/typography/AppText";
+import { TopBarTitle } from "@components/layout/TopBarTitle";
 import type { RootScreenProps } from "@constants/navigation";
 import { useSharing } from "@contexts/SharingProvider";
 import { getListProgress } from "@domain/lists/list";
@@ -35,9 +35,7 @@ export function RevokedList({ list }: { list: ShoppingList }): ReactElement {
   return (
     <ScreenFrame>
       <TopBar onBack={() => navigation.goBack()}>
-        <AppText role="heading" variant="heading" numberOfLines={1}>
-          {list.header.name}
-        </AppText>
+        <TopBarTitle>{list.header.name}</TopBarTitle>
       </TopBar>
       <EmptyState
         badgeIcon="link-variant-off"
@@ -53,8 +51,8 @@ export function RevokedList({ list }: { list: ShoppingList }): ReactElement {
           <Button label="Copy to a new list" onPress={handleCopy} />
         )}
         <Button
-          label="Dismiss"
-          variant={openCount > 0 ? "text" : "primary"}
+          label="Remove list"
+          variant={openCount > 0 ? "dangerText" : "primary"}
           onPress={() => dispatch(leaveList(list.header.id))}
         />
       </EmptyState>

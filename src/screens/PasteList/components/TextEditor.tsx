@@ -13,7 +13,7 @@ export function TextEditor({ text, onChange }: TextEditorProps): ReactElement {
   return (
     <View style={styles.editor}>
       <AppText variant="label" color="mutedText" style={styles.label}>
-        Paste or type one item a line
+        Paste or type one item per line
       </AppText>
       <TextField
         aria-label="List text"

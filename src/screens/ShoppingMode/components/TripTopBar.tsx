@@ -31,6 +31,7 @@ export function TripTopBar({
 }: TripTopBarProps): ReactElement {
   const openCount = items.filter((item) => !item.checked).length;
   const doneFraction = items.length === 0 ? 0 : 1 - openCount / items.length;
+  const progressText = doneFraction === 1 ? "All done" : `${openCount} left`;
   return (
     <TopBar
       onClose={onClose}
@@ -57,7 +58,7 @@ export function TripTopBar({
       </View>
       <SyncLine list={list}>
         <AppText variant="caption" color="mutedText" numberOfLines={1}>
-          {`${openCount} left · ${list.header.name}`}
+          {`${progressText} · ${list.header.name}`}
         </AppText>
       </SyncLine>
     </TopBar>

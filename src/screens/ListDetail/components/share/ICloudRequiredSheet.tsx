@@ -62,7 +62,7 @@ export function ICloudRequiredSheet({
         isWarning
         icon="cloud-outline"
         title="Sign in to iCloud to share"
-        message="You can do that at the top of your phone's Settings. Your lists keep working without it."
+        message="Sign in at the top of your phone's Settings, and turn on iCloud Drive. Your lists keep working without it."
       />
     </Sheet>
   );
