@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions } from "react-native";
 import Animated, { FadeInDown, FadeOut } from "react-native-reanimated";
 
 import { MOTION_DURATION_MS, radii, sizes, spacing } from "@constants/theme";
 import { useAnnouncement } from "@hooks/useAnnouncement";
+import { useFontScale } from "@hooks/useFontScale";
 import { createThemedStyles, useStyles } from "@hooks/useStyles";
 
 import type { LabelledAction } from "../buttons/accessibilityActions";
@@ -17,7 +17,7 @@ type ToastProps = { message: string; action?: LabelledAction };
 
 export function Toast({ message, action }: ToastProps): ReactElement {
   const styles = useStyles(themedStyles);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   useAnnouncement(message);
   return (
     <Animated.View

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { radii, sizes, spacing } from "@constants/theme";
 import { useAnnouncement } from "@hooks/useAnnouncement";
+import { useFontScale } from "@hooks/useFontScale";
 import { createThemedStyles, useStyles } from "@hooks/useStyles";
 
 import type { LabelledAction } from "../buttons/accessibilityActions";
@@ -25,7 +26,7 @@ export function WarningBanner({
   action,
 }: WarningBannerProps): ReactElement {
   const styles = useStyles(themedStyles);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   useAnnouncement(`${title}. ${message}`);
   return (
     <View role="alert" style={styles.banner}>
