@@ -13,6 +13,7 @@ const MAX_IDLE_DURATION_MS = 90 * millisecondsInDay;
 export type ReplicaSummary = {
   key: string;
   text: string;
+  /** Set for this device's own replica, which is published again only when its content differs. */
   contentJson?: string;
   hasNewerSchema?: boolean;
   hasSharedLists?: boolean;
@@ -27,6 +28,7 @@ export function mergeReplica(
   { dispatch, storage }: SharingDependencies,
   key: string,
   text: string,
+  isOwnReplica: boolean,
 ): ReplicaSummary {
   const decoded = decodeReplica(text);
   if (decoded.status !== "valid")
@@ -42,7 +44,7 @@ export function mergeReplica(
   return {
     key,
     text,
-    contentJson: JSON.stringify(content),
+    contentJson: isOwnReplica ? JSON.stringify(content) : undefined,
     hasSharedLists: content.hasSharedLists,
     skippedLists,
     isRemovable:

@@ -20,12 +20,16 @@ export function createReplicaSync(
   const summariesByKey = new Map<string, ReplicaSummary>();
   const removedKeys = new Set<string>();
 
-  function mergeIfChanged(key: string, text: string): ReplicaSummary {
+  function mergeIfChanged(
+    key: string,
+    text: string,
+    isOwnReplica: boolean,
+  ): ReplicaSummary {
     const previous = summariesByKey.get(key);
     const summary =
       previous?.text === text
         ? previous
-        : mergeReplica(dependencies, key, text);
+        : mergeReplica(dependencies, key, text, isOwnReplica);
     summariesByKey.set(key, summary);
     return summary;
   }
@@ -51,7 +55,7 @@ export function createReplicaSync(
     // This includes `ownKey`: the installation id outlives a reinstall, and the device's data does not.
     const summaries = Object.entries(values)
       .filter(([key]) => key.startsWith(REPLICA_KEY_PREFIX))
-      .map(([key, text]) => mergeIfChanged(key, text));
+      .map(([key, text]) => mergeIfChanged(key, text, key === ownKey));
     const ownSummary = summaries.find(({ key }) => key === ownKey);
     const otherSummaries = summaries.filter(({ key }) => key !== ownKey);
     dispatch(
