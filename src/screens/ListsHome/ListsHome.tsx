@@ -24,12 +24,10 @@ import { useAppSelector } from "@state/hooks";
 import { selectSortedLists } from "@state/lists/listSelectors";
 
 import { JoinSheet } from "./components/JoinSheet";
-import { ListRow } from "./components/ListRow";
+import { ListRow, type ListSheet } from "./components/ListRow";
 import { RecentListChips } from "./components/RecentListChips";
 
-type OpenSheet =
-  | { type: "create" | "join" | ICloudPrompt }
-  | { type: "edit" | "delete" | "leave"; list: ShoppingList };
+type OpenSheet = { type: "create" | "join" | ICloudPrompt } | ListSheet;
 
 export function ListsHome({
   navigation,
@@ -65,13 +63,7 @@ export function ListsHome({
   const openListCreator = (): void => setOpenSheet({ type: "create" });
   const openJoinSheet = (): void => setOpenSheet({ type: "join" });
   const renderList = ({ item: list }: { item: ShoppingList }): ReactElement => (
-    <ListRow
-      list={list}
-      onOpen={() => openList(list.header.id)}
-      onEdit={() => setOpenSheet({ type: "edit", list })}
-      onDelete={() => setOpenSheet({ type: "delete", list })}
-      onLeave={() => setOpenSheet({ type: "leave", list })}
-    />
+    <ListRow list={list} onOpen={openList} onOpenSheet={setOpenSheet} />
   );
 
   return (
@@ -119,6 +111,8 @@ export function ListsHome({
             data={lists}
             keyExtractor={(list) => list.header.id}
             renderItem={renderList}
+            // This screen stays mounted under an open list. Without strictMode, each edit re-renders every row.
+            strictMode
             contentContainerStyle={styles.rows}
           />
         )}

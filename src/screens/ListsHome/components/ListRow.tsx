@@ -15,20 +15,21 @@ import type { ShoppingList } from "@domain/lists/types";
 import { isAccessRevoked } from "@domain/sharing/membership";
 import { createThemedStyles, useStyles } from "@hooks/useStyles";
 
+export type ListSheet = {
+  type: "edit" | "delete" | "leave";
+  list: ShoppingList;
+};
+
 type ListRowProps = {
   list: ShoppingList;
-  onOpen: () => void;
-  onEdit: () => void;
-  onDelete: () => void;
-  onLeave: () => void;
+  onOpen: (listId: string) => void;
+  onOpenSheet: (sheet: ListSheet) => void;
 };
 
 export function ListRow({
   list,
   onOpen,
-  onEdit,
-  onDelete,
-  onLeave,
+  onOpenSheet,
 }: ListRowProps): ReactElement {
   const styles = useStyles(themedStyles);
   const { openCount, totalCount, doneFraction } = getListProgress(list);
@@ -38,11 +39,25 @@ export function ListRow({
   const caption = isRevoked ? "This list is no longer shared" : countText;
   const removeAction: SwipeAction =
     list.role === "owner"
-      ? { label: "Delete", icon: "trash-can-outline", onPress: onDelete }
-      : { label: "Leave", icon: "logout", onPress: onLeave };
+      ? {
+          label: "Delete",
+          icon: "trash-can-outline",
+          onPress: () => onOpenSheet({ type: "delete", list }),
+        }
+      : {
+          label: "Leave",
+          icon: "logout",
+          onPress: () => onOpenSheet({ type: "leave", list }),
+        };
   const editActions: SwipeAction[] = isRevoked
     ? []
-    : [{ label: "Edit", icon: "pencil-outline", onPress: onEdit }];
+    : [
+        {
+          label: "Edit",
+          icon: "pencil-outline",
+          onPress: () => onOpenSheet({ type: "edit", list }),
+        },
+      ];
   const actions = [...editActions, { ...removeAction, isDestructive: true }];
   return (
     <SwipeRow actions={actions} style={styles.card}>
@@ -51,7 +66,7 @@ export function ListRow({
         accessibilityValue={{
           text: list.isShared ? `${caption}, shared` : caption,
         }}
-        onPress={onOpen}
+        onPress={() => onOpen(list.header.id)}
         style={styles.row}
         {...getAccessibilityActionProps(actions)}
       >
