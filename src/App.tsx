@@ -9,6 +9,7 @@ import { Provider as ReduxProvider } from "react-redux";
 import { ErrorScreen } from "@components/feedback/ErrorScreen";
 import { AppearanceProvider } from "@contexts/AppearanceProvider";
 import { ICloudProvider } from "@contexts/ICloudProvider";
+import { LocaleProvider } from "@contexts/LocaleProvider";
 import { ServicesProvider } from "@contexts/ServicesProvider";
 import { SharingProvider } from "@contexts/SharingProvider";
 
@@ -40,7 +41,9 @@ export function App({ runtime }: { runtime: Runtime }): ReactElement {
                   <ErrorBoundary FallbackComponent={CrashScreen}>
                     <SharingProvider commands={runtime.sharing}>
                       <ICloudProvider commands={runtime.iCloud}>
-                        <RootNavigator />
+                        <LocaleProvider>
+                          <RootNavigator />
+                        </LocaleProvider>
                       </ICloudProvider>
                     </SharingProvider>
                   </ErrorBoundary>

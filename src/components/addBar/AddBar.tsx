@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useRef, useState } from "react";
+import { type ReactElement, useDeferredValue, useRef, useState } from "react";
 import { Keyboard, type TextInput, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -45,7 +45,10 @@ export function AddBar({
   const { text, error, nameToForget } = form;
   const hasText = text.trim() !== "";
   const showsStores = isFocused || storeSelection.newStoreName !== null;
-  const showsSuggestions = isFocused && hasText && error === undefined;
+  // The field and the list update first, then the suggestions and chips in an interruptible render.
+  const query = useDeferredValue(text);
+  const hasQuery = query.trim() !== "";
+  const showsSuggestions = isFocused && hasQuery && error === undefined;
 
   function openScanner(): void {
     Keyboard.dismiss();
@@ -65,7 +68,7 @@ export function AddBar({
       {showsSuggestions && (
         <Scrim opacity={0.5} onPress={() => Keyboard.dismiss()} />
       )}
-      {isFocused && !hasText && (
+      {isFocused && !hasQuery && (
         <BuyAgainStrip
           listId={listId}
           onAdd={form.submitUsualItem}
@@ -81,7 +84,7 @@ export function AddBar({
       >
         {showsSuggestions && (
           <SuggestionList
-            query={text}
+            query={query}
             stores={storeSelection.stores}
             selectedStore={storeSelection.selectedStore}
             onChoose={form.submitItem}

@@ -1,8 +1,8 @@
-import { useLocales } from "expo-localization";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { radii, sizes, spacing } from "@constants/theme";
+import { useLocale } from "@contexts/LocaleProvider";
 import { useColors } from "@contexts/ThemeProvider";
 import { getEnglishVariety } from "@domain/catalogue/catalogueSuggestions";
 import {
@@ -39,7 +39,7 @@ export function SuggestionList({
   onAddTypedText,
 }: SuggestionListProps): ReactElement {
   const colors = useColors();
-  const [{ regionCode }] = useLocales();
+  const { regionCode } = useLocale();
   const decimalSeparator = useDecimalSeparator();
   const index = useAppSelector(selectSuggestionIndex);
   const suggestions = buildSuggestions(index, query, {
@@ -50,9 +50,10 @@ export function SuggestionList({
   return (
     <ScrollView keyboardShouldPersistTaps="always" style={styles.list}>
       <Card dividerInset={sizes.tile + spacing.xl}>
-        {suggestions.map((suggestion) => (
+        {suggestions.map((suggestion, rowIndex) => (
           <SuggestionRow
-            key={suggestion.name}
+            // With the index as its key, a keystroke updates a row instead of remounting it.
+            key={rowIndex}
             suggestion={suggestion}
             store={
               findStoreByName(stores, suggestion.storeName) ?? selectedStore
