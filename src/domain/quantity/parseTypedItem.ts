@@ -25,6 +25,10 @@ const COMPOUND_AMOUNT = new RegExp(
   "i",
 );
 
+/** Units that the app lacks stay in the name, so "2 tins tomatoes" reads as "2 tins of tomatoes" does. */
+const UNSUPPORTED_UNIT =
+  /^(bags|bottles|boxes|bunches|cans|cartons|cups|gallons|jars|loaves|pints|tins|tubs) (?!of )/i;
+
 /** In order of precedence. Group 1 is the amount, and the text outside the match is the name. */
 const AMOUNT_EXPRESSIONS = [
   `,? ([x×] ?(?:${MEASURE_PATTERN}|${NUMBER_PATTERN}))$`,
@@ -65,7 +69,10 @@ export function parseTypedItem(
     if (PACK_SIZE.test(amountText)) break;
     const name =
       text.slice(0, match.index) + text.slice(match.index + matchText.length);
-    return createTypedItem(name, parseAmount(amountText, decimalSeparator));
+    return createTypedItem(
+      match.index === 0 ? name.replace(UNSUPPORTED_UNIT, "$1 of ") : name,
+      parseAmount(amountText, decimalSeparator),
+    );
   }
   return createTypedItem(text, undefined);
 }
