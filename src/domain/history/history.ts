@@ -169,11 +169,3 @@ export function recordItemUses(
   }
   return saveEntries(history, [...entries.values()].reverse(), context);
 }
-
-export function recordItemUse(
-  history: History,
-  use: ItemUse,
-  context: EditContext,
-): History {
-  return recordItemUses(history, [use], context);
-}

@@ -3,12 +3,12 @@ import { buildContext } from "@test/builders";
 
 import { createVersion } from "../records/version";
 import { createClearedHistory } from "./createClearedHistory";
-import { EMPTY_HISTORY, type ItemUse, recordItemUse } from "./history";
+import { EMPTY_HISTORY, type ItemUse, recordItemUses } from "./history";
 import { mergeHistory } from "./mergeHistory";
 import type { History } from "./types";
 
 const buildHistory = (time: number, use: ItemUse = { name: "Milk" }) =>
-  recordItemUse(EMPTY_HISTORY, use, buildContext(time));
+  recordItemUses(EMPTY_HISTORY, [use], buildContext(time));
 
 const buildForgottenHistory = (time: number) => ({
   ...EMPTY_HISTORY,
@@ -42,7 +42,7 @@ test.each<[string, History, History]>([
   ],
   [
     "a use after clearing survives on a clock that is behind",
-    recordItemUse(CLEARED_HISTORY, { name: "Tea" }, buildContext(1000)),
+    recordItemUses(CLEARED_HISTORY, [{ name: "Tea" }], buildContext(1000)),
     CLEARED_HISTORY,
   ],
 ])("%s, in either order", (_, newer, older) => {

@@ -1,14 +1,14 @@
 import { MAX_HISTORY_ENTRY_COUNT } from "@constants/limits";
 import { buildContext } from "@test/builders";
 
-import { EMPTY_HISTORY, recordItemUse } from "./history";
+import { EMPTY_HISTORY, recordItemUses } from "./history";
 import { buildSuggestionIndex, findSuggestions } from "./suggestions";
 import type { History } from "./types";
 
 function suggestNames(usedNames: string[], query: string) {
   const history = usedNames.reduce<History>(
     (current, name, index) =>
-      recordItemUse(current, { name }, buildContext(index)),
+      recordItemUses(current, [{ name }], buildContext(index)),
     EMPTY_HISTORY,
   );
   return findSuggestions(buildSuggestionIndex(history), query).map(
