@@ -101,11 +101,16 @@ export function mergeDuplicatePair(reference: ItemReference): AppThunk {
     dispatch(commitListChanges(listId, { items: [item, tombstone] }));
     dispatch(
       showUndoToast(`${item.name} merged`, {
-        type: "splitItem",
-        listId,
-        item,
-        fields: pickChangedFields(item, getItemFields(original)),
-        items: [duplicate],
+        type: "sequence",
+        commands: [
+          {
+            type: "updateItem",
+            listId,
+            item,
+            fields: pickChangedFields(item, getItemFields(original)),
+          },
+          { type: "restoreItems", listId, items: [duplicate] },
+        ],
       }),
     );
   };

@@ -14,10 +14,6 @@ function executeCommand(command: ToastCommand): AppThunk {
       case "restoreItems":
         dispatch(restoreItems(command.listId, command.items));
         break;
-      case "splitItem":
-        dispatch(updateItem(command.item, command.fields));
-        dispatch(restoreItems(command.listId, command.items));
-        break;
       case "deleteItems":
         dispatch(commitDeletions(command.listId, command.items));
         break;

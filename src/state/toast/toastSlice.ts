@@ -13,7 +13,6 @@ type ListCommand = { listId: string } & (
   | ({ type: "updateItem" } & ItemUpdate)
   | { type: "restoreItems"; items: Item[] }
   | { type: "deleteItems"; items: Item[] }
-  | ({ type: "splitItem"; items: Item[] } & ItemUpdate)
 );
 
 /** What a toast's button does, as serialisable data. */
@@ -55,7 +54,7 @@ function isOutdated(command: ListCommand, list: ShoppingList): boolean {
     return command.items.some(
       ({ id, updatedAt }) => list.items.records[id]?.updatedAt !== updatedAt,
     );
-  if (!("fields" in command)) return false;
+  if (command.type !== "updateItem") return false;
   const currentVersions = list.items.records[command.item.id]?.fieldVersions;
   const fieldNames = Object.keys(command.fields) as (keyof ItemFields)[];
   return fieldNames.some(
