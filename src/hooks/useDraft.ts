@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { pickChangedFields } from "@domain/records/editRecord";
 
-type Draft<Fields> = {
+export type Draft<Fields> = {
   draft: Fields;
   /** The fields that differ from their values when the editor opened. */
   changedFields: Partial<Fields>;

@@ -1,8 +1,8 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
 import { DEFAULT_LIST_ICON } from "@constants/listIcons";
 import type { ListHeader } from "@domain/lists/types";
-import { useDraft } from "@hooks/useDraft";
+import { useNamedDraft } from "@hooks/useNamedDraft";
 import { useAppDispatch } from "@state/hooks";
 import { createList, updateList } from "@state/lists/listThunks";
 
@@ -22,32 +22,27 @@ export function ListEditorSheet({
   onClose,
 }: ListEditorSheetProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { draft, changedFields, hasChanges, updateDraft } = useDraft({
-    name: header?.name ?? "",
-    icon: header?.icon ?? DEFAULT_LIST_ICON.key,
-  });
-  const [error, setError] = useState<string>();
-  const [saveAttemptCount, setSaveAttemptCount] = useState(0);
-
-  function handleNameChange(name: string): void {
-    updateDraft({ name });
-    setError(undefined);
-  }
+  const form = useNamedDraft(
+    {
+      name: header?.name ?? "",
+      icon: header?.icon ?? DEFAULT_LIST_ICON.key,
+    },
+    onClose,
+  );
+  const { draft, changedFields, hasChanges, updateDraft } = form;
 
   function handleSave(): void {
-    setSaveAttemptCount(saveAttemptCount + 1);
     const result = dispatch(
       header ? updateList(header.id, changedFields) : createList(draft),
     );
-    if (result.ok) onClose();
-    else setError(result.message);
+    form.handleSaveResult(result);
   }
 
   return (
     <Sheet
       title={header ? "Edit list" : "New list"}
       hasUnsavedChanges={hasChanges}
-      saveAttemptCount={saveAttemptCount}
+      saveAttemptCount={form.saveAttemptCount}
       onClose={onClose}
       actions={
         <Button
@@ -62,8 +57,8 @@ export function ListEditorSheet({
         placeholder="Weekly shop"
         autoFocus
         value={draft.name}
-        error={error}
-        onChangeText={handleNameChange}
+        error={form.error}
+        onChangeText={form.handleNameChange}
         onSubmitEditing={handleSave}
       />
       <ListIconPicker

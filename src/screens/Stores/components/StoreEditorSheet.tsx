@@ -5,7 +5,7 @@ import { NameField } from "@components/forms/NameField";
 import { Sheet } from "@components/layout/Sheet";
 import { getNextColorIndex } from "@domain/stores/store";
 import type { Store } from "@domain/stores/types";
-import { useDraft } from "@hooks/useDraft";
+import { useNamedDraft } from "@hooks/useNamedDraft";
 import { useAppDispatch, useAppSelector } from "@state/hooks";
 import { selectSortedStores } from "@state/stores/storeSelectors";
 import { createStore, updateStore } from "@state/stores/storeThunks";
@@ -26,25 +26,20 @@ export function StoreEditorSheet({
   const dispatch = useAppDispatch();
   const stores = useAppSelector(selectSortedStores);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const [error, setError] = useState<string>();
-  const [saveAttemptCount, setSaveAttemptCount] = useState(0);
-  const { draft, changedFields, hasChanges, updateDraft } = useDraft({
-    name: store?.name ?? "",
-    colorIndex: store?.colorIndex ?? getNextColorIndex(stores),
-  });
-
-  function handleNameChange(name: string): void {
-    updateDraft({ name });
-    setError(undefined);
-  }
+  const form = useNamedDraft(
+    {
+      name: store?.name ?? "",
+      colorIndex: store?.colorIndex ?? getNextColorIndex(stores),
+    },
+    onClose,
+  );
+  const { draft, changedFields, hasChanges, updateDraft } = form;
 
   function handleSave(): void {
-    setSaveAttemptCount(saveAttemptCount + 1);
     const result = dispatch(
       store ? updateStore(store.id, changedFields) : createStore(draft),
     );
-    if (result.ok) onClose();
-    else setError(result.message);
+    form.handleSaveResult(result);
   }
 
   if (store && isConfirmingDelete) {
@@ -60,7 +55,7 @@ export function StoreEditorSheet({
     <Sheet
       title={store ? "Edit store" : "New store"}
       hasUnsavedChanges={hasChanges}
-      saveAttemptCount={saveAttemptCount}
+      saveAttemptCount={form.saveAttemptCount}
       onClose={onClose}
       actions={
         <>
@@ -86,8 +81,8 @@ export function StoreEditorSheet({
         autoFocus={!store}
         autoCapitalize="words"
         value={draft.name}
-        error={error}
-        onChangeText={handleNameChange}
+        error={form.error}
+        onChangeText={form.handleNameChange}
         onSubmitEditing={handleSave}
       />
       <StoreColorPicker
