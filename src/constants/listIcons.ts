@@ -1,4 +1,4 @@
-/** `key` is the stored value of a list's `icon`; `glyph` is its MaterialCommunityIcons name. */
+/** `key` is the stored value of a list's `icon`; `glyph` is its name in the icon set. */
 export const LIST_ICONS = [
   { key: "basket", glyph: "basket-outline", label: "Basket" },
   { key: "cart", glyph: "cart-outline", label: "Trolley" },

@@ -3,8 +3,9 @@ import { Figtree_500Medium } from "@expo-google-fonts/figtree/500Medium";
 import { Figtree_600SemiBold } from "@expo-google-fonts/figtree/600SemiBold";
 import { Figtree_700Bold } from "@expo-google-fonts/figtree/700Bold";
 import { Figtree_800ExtraBold } from "@expo-google-fonts/figtree/800ExtraBold";
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { useFonts } from "expo-font";
+
+import { IconSet } from "@constants/iconSet";
 
 /** Returns true once loading has ended. After a failure, text renders in the system font. */
 export function useAppFonts(): boolean {
@@ -14,7 +15,7 @@ export function useAppFonts(): boolean {
     Figtree_600SemiBold,
     Figtree_700Bold,
     Figtree_800ExtraBold,
-    ...MaterialCommunityIcons.font,
+    ...IconSet.font,
   });
   return isLoaded || error !== null;
 }

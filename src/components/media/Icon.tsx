@@ -1,10 +1,10 @@
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import type { ReactElement } from "react";
 
+import { IconSet } from "@constants/iconSet";
 import type { ColorName } from "@constants/theme";
 import { useColors } from "@contexts/ThemeProvider";
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = keyof typeof IconSet.glyphMap;
 
 type IconProps = { name: IconName; size?: number; color?: ColorName };
 
@@ -15,12 +15,5 @@ export function Icon({
   color = "text",
 }: IconProps): ReactElement {
   const colors = useColors();
-  return (
-    <MaterialCommunityIcons
-      aria-hidden
-      name={name}
-      size={size}
-      color={colors[color]}
-    />
-  );
+  return <IconSet aria-hidden name={name} size={size} color={colors[color]} />;
 }

@@ -1,0 +1,5 @@
+declare module "*.ttf" {
+  /** Metro's identifier of the bundled file. */
+  const assetId: number;
+  export default assetId;
+}
