@@ -125,6 +125,16 @@ describe("a replica with an edit that no other phone has", () => {
     expect(await readReplicaText(secondPhone)).toBeDefined();
   });
 
+  test("is kept when iCloud discards the write that publishes its content", async () => {
+    const { alex, secondPhone } = await abandonSecondPhone();
+    alex.syncStore.writeValue = async () =>
+      alex.syncStore.emitEvent("quotaExceeded");
+
+    await restartAfterDays(alex, 91);
+
+    expect(await readReplicaText(secondPhone)).toBeDefined();
+  });
+
   test("is kept while one of its lists cannot be merged", async () => {
     const { alex, secondPhone, listId } = await abandonSecondPhone();
     alex.storage.unreadableKeys.add(getListKey(listId));
@@ -144,4 +154,20 @@ describe("a replica with an edit that no other phone has", () => {
 
     expect(await readReplicaText(secondPhone)).toBe(text);
   });
+});
+
+test("an offline phone does not remove a replica that only its own cache shows as idle", async () => {
+  const { alex, secondPhone, listId } = await startTwoPhones();
+  alex.setOnline(false);
+  alex.runtime.stop();
+  jest.setSystemTime(Date.now() + 80 * millisecondsInDay);
+  secondPhone.dispatch(addItem(listId, { name: "Tea" }));
+  await runICloudSyncs();
+  secondPhone.runtime.stop();
+  await restartAfterDays(alex, 11);
+
+  alex.setOnline(true);
+  await runICloudSyncs();
+
+  expect(readItemNames(alex)).toEqual(["Milk", "Tea"]);
 });

@@ -56,6 +56,15 @@ test("an edit whose process was killed before publishing is published after the 
   expect(readItemNames(secondPhone)).toEqual(["Milk", "Tea"]);
 });
 
+test("a launch with no change publishes nothing", async () => {
+  const { alex, writeValue } = await startSyncedPhone();
+
+  await alex.restartApp();
+  await runICloudSyncs();
+
+  expect(writeValue).not.toHaveBeenCalled();
+});
+
 test("one edit makes each phone write its own key once", async () => {
   const { alex, secondPhone, listId } = await startTwoPhones();
   for (const { syncStore } of [alex, secondPhone])

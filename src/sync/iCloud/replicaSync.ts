@@ -1,3 +1,4 @@
+import { selectIsOnline } from "@state/connectivity/connectivitySlice";
 import { selectReplicaContent } from "@state/iCloud/iCloudSelectors";
 import {
   type ICloudStatus,
@@ -84,9 +85,12 @@ export function createReplicaSync(
         contentJson,
         skippedLists,
       });
+    } else if (selectIsOnline(getState())) {
+      // A write can be discarded after it resolves, so only a replica that was read back counts
+      // as published. Offline, the cached copy of an active replica can look idle.
+      await removeIdleReplicas(otherSummaries);
     }
 
-    await removeIdleReplicas(otherSummaries);
     return otherSummaries.some((summary) => summary.hasNewerSchema)
       ? "newerSchema"
       : "synced";
