@@ -1,4 +1,5 @@
 import { addItem } from "@state/items/addItemThunks";
+import { getListKey } from "@storage/keys";
 import { WRITE_RETRY_DELAY_MS } from "@storage/storageWriter";
 import { setAppState } from "@test/fakes/appState";
 import { dropRequest } from "@test/fakes/backend/backendClient";
@@ -74,4 +75,24 @@ test("an account is not deleted until a partner's last edit is saved", async () 
   alex.storage.isFull = false;
   await runTimers(WRITE_RETRY_DELAY_MS);
   expect(server.lists.size).toBe(0);
+});
+
+test("deleting the account after its session has ended asks for a sign-in", async () => {
+  const { server, alex } = await startSharedList();
+  server.accounts.revokeSessions();
+
+  expect(await alex.runtime.sharing.deleteAccount()).toEqual({
+    ok: false,
+    message: "You've been signed out. Sign in and try again.",
+  });
+});
+
+test("an account is not deleted while an owned list is unreadable on the phone", async () => {
+  const { server, alex, listId } = await startWithUnfetchedItem();
+  alex.storage.unreadableKeys.add(getListKey(listId));
+  await alex.restartApp();
+
+  await alex.runtime.sharing.deleteAccount();
+
+  expect(server.lists.size).toBe(1);
 });

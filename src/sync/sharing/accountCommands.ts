@@ -2,7 +2,7 @@ import { BackendError } from "@api/backend/BackendError";
 import { createFailure, createSuccess, type Result } from "@domain/result";
 import { parseDisplayName } from "@domain/text/parseText";
 import { applySharingEnd } from "@state/sharing/serverAnswerThunks";
-import { selectIsSignedOut } from "@state/sharing/sharingSlice";
+import { getListKey } from "@storage/keys";
 
 import { runCommand } from "./runCommand";
 import type { SyncContext } from "./sessionClient";
@@ -24,6 +24,17 @@ export function createAccountCommands(
   { client, dispatch, getState, services, storage }: SyncContext,
   scheduler: SyncScheduler,
 ): AccountCommands {
+  /** A sync skips such a list, so the server may hold its only readable copy. */
+  async function hasUnreadableOwnedList(): Promise<boolean> {
+    const { lists } = await client.sendRequest((backend, token) =>
+      backend.getLists(token),
+    );
+    return lists.some(
+      ({ listId, role }) =>
+        role === "owner" && storage.isReadOnly(getListKey(listId)),
+    );
+  }
+
   return {
     signInWithApple: (displayName) =>
       runCommand(async () => {
@@ -74,12 +85,14 @@ export function createAccountCommands(
 
     deleteAccount: () =>
       runCommand(async () => {
+        if (await hasUnreadableOwnedList())
+          return createFailure(
+            "A list that you share couldn't be opened, and would be lost. Restart or update Punnet first.",
+          );
         // The server erases the owned lists, so the partners' last edits are fetched and saved first.
         if (!(await scheduler.syncAllLists())) {
           throw new BackendError(
-            selectIsSignedOut(getState())
-              ? "invalid_refresh_token"
-              : "unreachable",
+            "unreachable",
             "The sync before the account's deletion failed",
           );
         }
