@@ -1,6 +1,4 @@
-import { MAX_ITEM_COUNT } from "@constants/limits";
 import { createItem, getItemFields } from "@domain/items/item";
-import { LIST_FULL_MESSAGE } from "@domain/items/planAddition";
 import type { Item } from "@domain/items/types";
 import { createTombstone } from "@domain/records/tombstone";
 import { formatCount } from "@domain/text/formatCount";
@@ -14,7 +12,7 @@ import {
 } from "../lists/listSelectors";
 import { commitListChanges } from "../lists/listThunks";
 import type { AppThunk } from "../reduxStore";
-import { showUndoToast, toastShown } from "../toast/toastSlice";
+import { showUndoToast } from "../toast/toastSlice";
 
 export function commitDeletions(listId: string, items: Item[]): AppThunk {
   return (dispatch) => {
@@ -64,26 +62,7 @@ export function clearDoneItems(listId: string): AppThunk {
 
 /** Recreates `deletedItems` under new ids, because a tombstone beats every version of its record. */
 export function restoreItems(listId: string, deletedItems: Item[]): AppThunk {
-  return (dispatch, getState) => {
-    if (deletedItems.length === 0) return;
-    if (
-      selectItems(getState(), listId).length + deletedItems.length >
-      MAX_ITEM_COUNT
-    ) {
-      const command = {
-        type: "restoreItems",
-        listId,
-        items: deletedItems,
-      } as const;
-      dispatch(
-        toastShown({
-          message: LIST_FULL_MESSAGE,
-          action: { label: "Try again", command },
-        }),
-      );
-      return;
-    }
-
+  return (dispatch) => {
     const context = dispatch(createEditContext());
     const items = deletedItems.map((item) =>
       createItem(listId, getItemFields(item), context),

@@ -68,7 +68,6 @@ export function toggleItem(reference: ItemReference): AppThunk {
     const openFields = { checked: false, checkedAt: null };
     if (item.checked) {
       dispatch(updateItem(item, openFields));
-
       return;
     }
 

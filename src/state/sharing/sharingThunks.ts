@@ -103,13 +103,13 @@ export function mergeDuplicatePair(reference: ItemReference): AppThunk {
       showUndoToast(`${item.name} merged`, {
         type: "sequence",
         commands: [
+          { type: "restoreItems", listId, items: [duplicate] },
           {
             type: "updateItem",
             listId,
             item,
             fields: pickChangedFields(item, getItemFields(original)),
           },
-          { type: "restoreItems", listId, items: [duplicate] },
         ],
       }),
     );

@@ -1,38 +1,69 @@
+import { MAX_ITEM_COUNT } from "@constants/limits";
+import { LIST_FULL_MESSAGE } from "@domain/items/planAddition";
+
 import { restoreHistory } from "../history/historyThunks";
 import { commitDeletions, restoreItems } from "../items/deleteItemThunks";
 import { updateItem } from "../items/editItemThunks";
-import type { AppThunk } from "../reduxStore";
+import { selectItems } from "../lists/listSelectors";
+import type { AppThunk, RootState } from "../reduxStore";
 import { deleteStore } from "../stores/storeThunks";
-import { type ToastCommand, toastDismissed } from "./toastSlice";
+import {
+  listSteps,
+  type ToastCommand,
+  toastDismissed,
+  toastShown,
+  type ToastStep,
+} from "./toastSlice";
 
-function executeCommand(command: ToastCommand): AppThunk {
+function exceedsItemLimit(state: RootState, step: ToastStep): boolean {
+  return (
+    step.type === "restoreItems" &&
+    step.items.length > 0 &&
+    selectItems(state, step.listId).length + step.items.length > MAX_ITEM_COUNT
+  );
+}
+
+function executeStep(step: ToastStep): AppThunk {
   return (dispatch) => {
-    switch (command.type) {
+    switch (step.type) {
       case "updateItem":
-        dispatch(updateItem(command.item, command.fields));
+        dispatch(updateItem(step.item, step.fields));
         break;
       case "restoreItems":
-        dispatch(restoreItems(command.listId, command.items));
+        dispatch(restoreItems(step.listId, step.items));
         break;
       case "deleteItems":
-        dispatch(commitDeletions(command.listId, command.items));
+        dispatch(commitDeletions(step.listId, step.items));
         break;
       case "deleteStores":
-        for (const storeId of command.storeIds) dispatch(deleteStore(storeId));
+        for (const storeId of step.storeIds) dispatch(deleteStore(storeId));
         break;
       case "restoreHistory":
-        dispatch(restoreHistory(command.snapshot));
-        break;
-      case "sequence":
-        for (const step of command.commands) dispatch(executeCommand(step));
+        dispatch(restoreHistory(step.snapshot));
         break;
     }
   };
 }
 
+/** Stops at items that do not fit their list, because a later step may delete their only other copy. */
 export function runToastCommand(command: ToastCommand): AppThunk {
-  return (dispatch) => {
+  return (dispatch, getState) => {
     dispatch(toastDismissed());
-    dispatch(executeCommand(command));
+    const steps = listSteps(command);
+    for (const [index, step] of steps.entries()) {
+      if (exceedsItemLimit(getState(), step)) {
+        dispatch(
+          toastShown({
+            message: LIST_FULL_MESSAGE,
+            action: {
+              label: "Try again",
+              command: { type: "sequence", commands: steps.slice(index) },
+            },
+          }),
+        );
+        return;
+      }
+      dispatch(executeStep(step));
+    }
   };
 }

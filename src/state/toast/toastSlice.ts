@@ -9,20 +9,22 @@ import { listChanged, listDeleted, listRemoved } from "../lists/listsSlice";
 /** `item` is the state that `fields` may overwrite. */
 type ItemUpdate = { item: Item; fields: Partial<ItemFields> };
 
-type ListCommand = { listId: string } & (
+type ListStep = { listId: string } & (
   | ({ type: "updateItem" } & ItemUpdate)
   | { type: "restoreItems"; items: Item[] }
   | { type: "deleteItems"; items: Item[] }
 );
 
+export type ToastStep =
+  | ListStep
+  | { type: "deleteStores"; storeIds: string[] }
+  | { type: "restoreHistory"; snapshot: HistorySnapshot };
+
 /** What a toast's button does, as serialisable data. */
 export type ToastCommand =
-  | ListCommand
-  | { type: "deleteStores"; storeIds: string[] }
-  | { type: "restoreHistory"; snapshot: HistorySnapshot }
-  | { type: "sequence"; commands: ToastCommand[] };
+  ToastStep | { type: "sequence"; commands: ToastCommand[] };
 
-export type ToastContent = {
+type ToastContent = {
   message: string;
   action?: { label: string; command: ToastCommand };
 };
@@ -31,34 +33,38 @@ type ToastState = { current: ToastContent | null; next: ToastContent | null };
 
 const initialState: ToastState = { current: null, next: null };
 
-/** Returns the parts of `command` that change the list `listId`. */
-function findListCommands(
+export function listSteps(command: ToastCommand): ToastStep[] {
+  return command.type === "sequence"
+    ? command.commands.flatMap(listSteps)
+    : [command];
+}
+
+/** Returns the steps of `command` that change the list `listId`. */
+function findStepsOfList(
   command: ToastCommand | undefined,
   listId: string,
-): ListCommand[] {
-  if (command?.type === "sequence")
-    return command.commands.flatMap((step) => findListCommands(step, listId));
-  return command && "listId" in command && command.listId === listId
-    ? [command]
-    : [];
+): ListStep[] {
+  return (command ? listSteps(command) : [])
+    .filter((step) => "listId" in step)
+    .filter((step) => step.listId === listId);
 }
 
 function dismissToastOfList(state: ToastState, listId: string): void {
-  if (findListCommands(state.current?.action?.command, listId).length > 0)
+  if (findStepsOfList(state.current?.action?.command, listId).length > 0)
     Object.assign(state, initialState);
 }
 
 /** An undo is outdated once a later edit has changed a field or an item that it would overwrite or delete. */
-function isOutdated(command: ListCommand, list: ShoppingList): boolean {
-  if (command.type === "deleteItems")
-    return command.items.some(
+function isOutdated(step: ListStep, list: ShoppingList): boolean {
+  if (step.type === "deleteItems")
+    return step.items.some(
       ({ id, updatedAt }) => list.items.records[id]?.updatedAt !== updatedAt,
     );
-  if (command.type !== "updateItem") return false;
-  const currentVersions = list.items.records[command.item.id]?.fieldVersions;
-  const fieldNames = Object.keys(command.fields) as (keyof ItemFields)[];
+  if (step.type !== "updateItem") return false;
+  const currentVersions = list.items.records[step.item.id]?.fieldVersions;
+  const fieldNames = Object.keys(step.fields) as (keyof ItemFields)[];
   return fieldNames.some(
-    (name) => currentVersions?.[name] !== command.item.fieldVersions[name],
+    (name) => currentVersions?.[name] !== step.item.fieldVersions[name],
   );
 }
 
@@ -86,14 +92,11 @@ export const toastSlice = createSlice({
       )
       .addCase(listChanged, (state, { payload: list }) => {
         // `original` avoids creating a draft for each item of a large command.
-        const commands = findListCommands(
+        const steps = findStepsOfList(
           original(state)?.current?.action?.command,
           list.header.id,
         );
-        if (
-          list.isLeaving ||
-          commands.some((command) => isOutdated(command, list))
-        )
+        if (list.isLeaving || steps.some((step) => isOutdated(step, list)))
           dismissToastOfList(state, list.header.id);
       }),
 });
