@@ -19,7 +19,7 @@ import {
   createSharing,
   type SharingCommands,
 } from "@sync/sharing/createSharing";
-import type { SharingDependencies } from "@sync/sharing/types";
+import type { SyncDependencies } from "@sync/types";
 import { startWidgetUpdates, updateWidgets } from "@sync/widgetUpdates";
 
 export type Runtime = {
@@ -46,7 +46,7 @@ export function createRuntime(services: Services): Runtime {
   let startPromise: Promise<void> | undefined;
   let writer: StorageWriter | undefined;
 
-  const dependencies: SharingDependencies = {
+  const dependencies: SyncDependencies = {
     dispatch: reduxStore.dispatch,
     getState: reduxStore.getState,
     services,

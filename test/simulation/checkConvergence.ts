@@ -3,7 +3,7 @@ import { isTombstone } from "@domain/records/tombstone";
 import { getSharedHeader } from "@domain/sharing/buildChangeBatch";
 import { selectList } from "@state/lists/listSelectors";
 import { selectIsSignedOut } from "@state/sharing/sharingSlice";
-import { MAX_BACKOFF_MS } from "@sync/sharing/backoff";
+import { MAX_BACKOFF_MS } from "@sync/backoff";
 
 import { runICloudSyncs } from "../iCloud/startTwoPhones";
 import { runTimers } from "../sharing/runTimers";

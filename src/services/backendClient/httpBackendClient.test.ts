@@ -31,7 +31,7 @@ test("the server's own error keeps its code", async () => {
 });
 
 test.each([200, 401, 403, 404, 511])(
-  "a captive portal's %d counts as no answer",
+  "a captive portal's %d counts as no response",
   async (status) => {
     const { client } = createClientWithReply(status, PORTAL_PAGE);
 

@@ -7,7 +7,7 @@ type SharingState = {
   sessionStatus: "unknown" | "signedIn" | "signedOut";
   /** Outlives an expired session, so that signing in again offers the same name. */
   profile: Profile | null;
-  /** Whether the latest request got a usable answer. */
+  /** Whether the latest request got a usable response. */
   isServerReachable: boolean;
   /** The last time since launch at which every shared list was known to be current. */
   confirmedAt: number | null;

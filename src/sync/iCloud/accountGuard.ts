@@ -2,7 +2,7 @@ import { randomUUID } from "expo-crypto";
 
 import { accountLinked } from "@state/iCloud/iCloudSlice";
 
-import type { SharingDependencies } from "../sharing/types";
+import type { SyncDependencies } from "../types";
 import { getMarkerKey, MARKER_KEY_PREFIX } from "./keys";
 
 export type AccountGuard = {
@@ -21,7 +21,7 @@ export function createAccountGuard({
   dispatch,
   getState,
   services: { syncStore },
-}: SharingDependencies): AccountGuard {
+}: SyncDependencies): AccountGuard {
   // It stays true after linking, because iCloud's first download can discard the new marker.
   let isLinkingAllowed = false;
 

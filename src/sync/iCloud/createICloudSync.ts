@@ -8,8 +8,8 @@ import { type ICloudStatus, statusChanged } from "@state/iCloud/iCloudSlice";
 import { expireItemTombstones } from "@state/iCloud/replicaThunks";
 import type { AppListeners, RootState } from "@state/reduxStore";
 
-import { createRetryTimer } from "../sharing/backoff";
-import type { SharingDependencies } from "../sharing/types";
+import { createRetryTimer } from "../backoff";
+import type { SyncDependencies } from "../types";
 import { createAccountGuard } from "./accountGuard";
 import { createReplicaSync } from "./replicaSync";
 
@@ -39,9 +39,7 @@ function requiresSync(current: RootState, previous: RootState): boolean {
   );
 }
 
-export function createICloudSync(
-  dependencies: SharingDependencies,
-): ICloudSync {
+export function createICloudSync(dependencies: SyncDependencies): ICloudSync {
   const { dispatch, getState, signal } = dependencies;
   const { syncStore } = dependencies.services;
   const accountGuard = createAccountGuard(dependencies);

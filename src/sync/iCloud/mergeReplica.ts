@@ -5,7 +5,7 @@ import { mergeReplicaContent } from "@state/iCloud/replicaThunks";
 import { getListKey } from "@storage/keys";
 import { decodeReplica } from "@storage/replicaCodec";
 
-import type { SharingDependencies } from "../sharing/types";
+import type { SyncDependencies } from "../types";
 
 const MAX_IDLE_DURATION_MS = 90 * millisecondsInDay;
 
@@ -25,7 +25,7 @@ export type ReplicaSummary = {
 
 /** Merges the replica that `text` encodes. An unreadable one changes nothing. */
 export function mergeReplica(
-  { dispatch, storage }: SharingDependencies,
+  { dispatch, storage }: SyncDependencies,
   key: string,
   text: string,
   isOwnReplica: boolean,
@@ -35,7 +35,7 @@ export function mergeReplica(
     return { key, text, hasNewerSchema: decoded.status === "newerSchema" };
 
   const { content, publishedAt } = decoded.value;
-  // A list whose stored value is unreadable stays closed: edits to it could not be saved.
+  // A list whose stored value is unreadable is not merged: edits to it could not be saved.
   const lists = content.lists.filter(
     ({ header }) => !storage.isReadOnly(getListKey(header.id)),
   );

@@ -6,14 +6,14 @@ import {
 } from "@state/iCloud/iCloudSlice";
 import { encodeReplica } from "@storage/replicaCodec";
 
-import type { SharingDependencies } from "../sharing/types";
+import type { SyncDependencies } from "../types";
 import type { AccountGuard } from "./accountGuard";
 import { getReplicaKey, REPLICA_KEY_PREFIX } from "./keys";
 import { mergeReplica, type ReplicaSummary } from "./mergeReplica";
 
 /** Returns the function that runs one sync. Its calls must not overlap. */
 export function createReplicaSync(
-  dependencies: SharingDependencies,
+  dependencies: SyncDependencies,
   { readLinkedValues }: AccountGuard,
 ): () => Promise<ICloudStatus> {
   const { dispatch, getState } = dependencies;

@@ -1,11 +1,11 @@
 import { BackendError } from "@api/backend/BackendError";
 import { createFailure, createSuccess, type Result } from "@domain/result";
 import { parseDisplayName } from "@domain/text/parseText";
-import { applySharingEnd } from "@state/sharing/serverAnswerThunks";
+import { applySharingEnd } from "@state/sharing/serverResponseThunks";
 import { getListKey } from "@storage/keys";
 
 import { runCommand } from "./runCommand";
-import type { SyncContext } from "./sessionClient";
+import type { SharingContext } from "./sessionClient";
 import type { SyncScheduler } from "./syncScheduler";
 
 export type AccountCommands = {
@@ -21,7 +21,7 @@ export type AccountCommands = {
 };
 
 export function createAccountCommands(
-  { client, dispatch, getState, services, storage }: SyncContext,
+  { client, dispatch, getState, services, storage }: SharingContext,
   scheduler: SyncScheduler,
 ): AccountCommands {
   /** A sync skips such a list, so the server may hold its only readable copy. */

@@ -10,7 +10,7 @@ import {
 import { createSessionClient } from "./sessionClient";
 import { createSyncScheduler } from "./syncScheduler";
 import { watchConnectionConditions, watchLocalChanges } from "./syncTriggers";
-import type { SharingDependencies } from "./types";
+import type { SyncDependencies } from "../types";
 
 /** The user-initiated server operations. No command rejects: a failure carries its message. */
 export type SharingCommands = AccountCommands &
@@ -27,7 +27,7 @@ type Sharing = {
   syncAllLists: () => Promise<boolean>;
 };
 
-export function createSharing(dependencies: SharingDependencies): Sharing {
+export function createSharing(dependencies: SyncDependencies): Sharing {
   const client = createSessionClient(dependencies);
   const context = { ...dependencies, client };
   const scheduler = createSyncScheduler(context);

@@ -5,8 +5,8 @@ import {
 } from "@api/backend/openEventSocket";
 import { listsConfirmed } from "@state/sharing/sharingSlice";
 
-import { createRetryTimer } from "./backoff";
-import type { SyncContext } from "./sessionClient";
+import { createRetryTimer } from "../backoff";
+import type { SharingContext } from "./sessionClient";
 import type { SyncScheduler } from "./syncScheduler";
 
 export const POLL_INTERVAL_MS = 30_000;
@@ -15,7 +15,7 @@ export const SOCKET_REPLY_TIMEOUT_MS = 10_000;
 
 /** Keeps the one socket open, and polls while it is down. Returns the function that stops both. */
 export function startLiveUpdates(
-  { client, dispatch, getState, services }: SyncContext,
+  { client, dispatch, getState, services }: SharingContext,
   scheduler: SyncScheduler,
 ): () => void {
   const reconnectTimer = createRetryTimer();

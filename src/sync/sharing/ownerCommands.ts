@@ -4,11 +4,11 @@ import { getSharedHeader } from "@domain/sharing/buildChangeBatch";
 import { omitParticipant } from "@domain/sharing/membership";
 import { selectList } from "@state/lists/listSelectors";
 import { LIST_DELETED_MESSAGE, transformList } from "@state/lists/listThunks";
-import { applyMembership } from "@state/sharing/serverAnswerThunks";
+import { applyMembership } from "@state/sharing/serverResponseThunks";
 import { getListKey } from "@storage/keys";
 
 import { NOT_SHARED_MESSAGE, runCommand } from "./runCommand";
-import type { SyncContext } from "./sessionClient";
+import type { SharingContext } from "./sessionClient";
 import { syncList, unshareList } from "./syncList";
 import type { SyncScheduler } from "./syncScheduler";
 
@@ -22,7 +22,7 @@ export type OwnerCommands = {
 };
 
 export function createOwnerCommands(
-  context: SyncContext,
+  context: SharingContext,
   scheduler: SyncScheduler,
 ): OwnerCommands {
   const { client, dispatch, getState, storage } = context;

@@ -8,14 +8,14 @@ import {
   LIST_DELETED_MESSAGE,
   LIST_LIMIT_MESSAGE,
 } from "@state/lists/listThunks";
-import { applyMembership } from "@state/sharing/serverAnswerThunks";
+import { applyMembership } from "@state/sharing/serverResponseThunks";
 import { selectIsSignedOut } from "@state/sharing/sharingSlice";
 import { copyOpenItems, leaveList } from "@state/sharing/sharingThunks";
 import { getListKey } from "@storage/keys";
 
 import type { AccountCommands } from "./accountCommands";
 import { runCommand } from "./runCommand";
-import type { SyncContext } from "./sessionClient";
+import type { SharingContext } from "./sessionClient";
 import type { SyncScheduler } from "./syncScheduler";
 
 export type OpenInvitation = InvitationPreview & { code: string };
@@ -33,7 +33,7 @@ export type ParticipantCommands = {
 };
 
 export function createParticipantCommands(
-  { client, dispatch, getState, services, storage }: SyncContext,
+  { client, dispatch, getState, services, storage }: SharingContext,
   scheduler: SyncScheduler,
   account: AccountCommands,
 ): ParticipantCommands {

@@ -5,7 +5,7 @@ import { runTimers } from "@test/sharing/runTimers";
 import { readItemNames, startSharedList } from "@test/sharing/startSharedList";
 import { getItem, getItems, getList } from "@test/startRuntime";
 
-import { MAX_BACKOFF_MS } from "./backoff";
+import { MAX_BACKOFF_MS } from "../backoff";
 
 test("after a 401 and a lost refresh reply, each queued edit is applied once, with no sign-in", async () => {
   const { server, alex, sam, listId } = await startSharedList([]);

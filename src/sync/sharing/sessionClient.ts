@@ -7,9 +7,9 @@ import { sessionChanged, sessionExpired } from "@state/sharing/sharingSlice";
 import { decodeValue, encodeValue } from "@storage/envelope";
 
 import { rejectOnNetworkChange } from "./rejectOnNetworkChange";
-import type { SharingDependencies } from "./types";
+import type { SyncDependencies } from "../types";
 
-export type SessionClient = {
+type SessionClient = {
   /** Reads the stored session, unless that has already succeeded. */
   loadSession: () => Promise<void>;
   /** Rejects with `invalid_refresh_token` when the user is signed out. */
@@ -26,7 +26,7 @@ export type SessionClient = {
   ) => Promise<Body>;
 };
 
-export type SyncContext = SharingDependencies & { client: SessionClient };
+export type SharingContext = SyncDependencies & { client: SessionClient };
 
 /** Holds the tokens, which stay out of Redux and AsyncStorage, and adds them to requests. */
 export function createSessionClient({
@@ -34,7 +34,7 @@ export function createSessionClient({
   getState,
   services: { backendClient, credentialStorage },
   signal,
-}: SharingDependencies): SessionClient {
+}: SyncDependencies): SessionClient {
   let currentSession: Session | null | undefined;
   let activeRefresh: Promise<void> | undefined;
 
@@ -77,7 +77,7 @@ export function createSessionClient({
   };
 
   async function exchangeRefreshToken(refreshToken: string): Promise<void> {
-    // A sign-in or an account deletion during the request makes its answer obsolete.
+    // A sign-in or an account deletion during the request makes its response obsolete.
     const isCurrent = (): boolean =>
       currentSession?.refreshToken === refreshToken;
     try {

@@ -3,16 +3,16 @@ import { selectStoredList } from "@state/lists/listSelectors";
 import {
   applyChangesPage,
   applySharingEnd,
-} from "@state/sharing/serverAnswerThunks";
+} from "@state/sharing/serverResponseThunks";
 import { getListKey } from "@storage/keys";
 
 import { rejectOnNetworkChange } from "./rejectOnNetworkChange";
-import type { SyncContext } from "./sessionClient";
+import type { SharingContext } from "./sessionClient";
 import { uploadOutbox } from "./uploadOutbox";
 
 /** Fetches and merges every page after the list's cursor. */
 async function fetchChanges(
-  { client, dispatch, getState }: SyncContext,
+  { client, dispatch, getState }: SharingContext,
   listId: string,
 ): Promise<{ wasReset: boolean }> {
   let cursor = selectStoredList(getState(), listId)?.cursor ?? null;
@@ -30,7 +30,7 @@ async function fetchChanges(
 }
 
 async function exchangeChanges(
-  context: SyncContext,
+  context: SharingContext,
   listId: string,
 ): Promise<void> {
   await uploadOutbox(context, listId);
@@ -40,9 +40,9 @@ async function exchangeChanges(
     await exchangeChanges(context, listId);
 }
 
-/** Runs `operation`, and applies the one answer that ends a sharing: the server's own `list_not_shared`. */
+/** Runs `operation`, and applies the one response that ends a sharing: the server's own `list_not_shared`. */
 async function detectSharingEnd(
-  { dispatch }: SyncContext,
+  { dispatch }: SharingContext,
   listId: string,
   operation: () => Promise<unknown>,
 ): Promise<void> {
@@ -56,7 +56,7 @@ async function detectSharingEnd(
 
 /** Stops the sharing of an owned list, or leaves another person's. */
 export function unshareList(
-  context: SyncContext,
+  context: SharingContext,
   listId: string,
   expectedCursor: string | null,
 ): Promise<void> {
@@ -70,7 +70,7 @@ export function unshareList(
 
 /** Reconciles the server and this device for `listId`, whatever its local state. Call it only from the list's queue. */
 export async function syncList(
-  context: SyncContext,
+  context: SharingContext,
   listId: string,
 ): Promise<void> {
   const { getState, storage } = context;

@@ -8,8 +8,8 @@ import {
   selectIsSignedOut,
 } from "@state/sharing/sharingSlice";
 
-import { createRetryTimer, type RetryTimer } from "./backoff";
-import type { SyncContext } from "./sessionClient";
+import { createRetryTimer, type RetryTimer } from "../backoff";
+import type { SharingContext } from "./sessionClient";
 import { syncList } from "./syncList";
 
 /** Each sync resolves to whether it succeeded. A failed one is retried with backoff. */
@@ -33,7 +33,7 @@ type ListQueue = {
   retryTimer: RetryTimer;
 };
 
-export function createSyncScheduler(context: SyncContext): SyncScheduler {
+export function createSyncScheduler(context: SharingContext): SyncScheduler {
   const { client, dispatch, getState, signal } = context;
   const queuesByListId = new Map<string, ListQueue>();
   const summaryRetryTimer = createRetryTimer();

@@ -11,7 +11,7 @@ import { selectIsSignedOut } from "@state/sharing/sharingSlice";
 import { retryRefusedChanges } from "@state/sharing/sharingThunks";
 
 import { startLiveUpdates } from "./liveUpdates";
-import type { SyncContext } from "./sessionClient";
+import type { SharingContext } from "./sessionClient";
 import type { SyncScheduler } from "./syncScheduler";
 
 function hasNewChanges(
@@ -54,7 +54,7 @@ function selectCanConnect(state: RootState): boolean {
 /** Runs live updates while the app is signed in, online and in the foreground. Returns the function that stops it. */
 export function watchConnectionConditions(
   listeners: AppListeners,
-  context: SyncContext,
+  context: SharingContext,
   scheduler: SyncScheduler,
 ): () => void {
   const { dispatch, getState } = context;

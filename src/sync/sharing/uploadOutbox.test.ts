@@ -14,7 +14,7 @@ import type { Device } from "@test/sharing/startDevice";
 import { readItemNames, startSharedList } from "@test/sharing/startSharedList";
 import { getItem, getItems, getList } from "@test/startRuntime";
 
-import { MAX_BACKOFF_MS } from "./backoff";
+import { MAX_BACKOFF_MS } from "../backoff";
 
 async function addItemsOffline(
   device: Device,

@@ -12,7 +12,7 @@ import { transformList } from "@state/lists/listThunks";
 import { getListKey } from "@storage/keys";
 
 import { rejectOnNetworkChange } from "./rejectOnNetworkChange";
-import type { SyncContext } from "./sessionClient";
+import type { SharingContext } from "./sessionClient";
 
 /** The errors that a request's records cause, so that repeating the request cannot succeed. */
 const REFUSAL_CODES: BackendErrorCode[] = [
@@ -23,7 +23,7 @@ const REFUSAL_CODES: BackendErrorCode[] = [
 ];
 
 async function uploadEntries(
-  context: SyncContext,
+  context: SharingContext,
   savedList: ShoppingList,
   entries: OutboxEntry[],
 ): Promise<void> {
@@ -57,7 +57,7 @@ async function uploadEntries(
 
 /** Uploads the outbox as it is now, once it is saved: the server never holds an edit that its author could lose. */
 export async function uploadOutbox(
-  context: SyncContext,
+  context: SharingContext,
   listId: string,
 ): Promise<void> {
   const list = selectStoredList(context.getState(), listId);

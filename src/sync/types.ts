@@ -2,7 +2,7 @@ import type { Services } from "@services/types";
 import type { AppDispatch, RootState } from "@state/reduxStore";
 import type { StorageWriter } from "@storage/storageWriter";
 
-export type SharingDependencies = {
+export type SyncDependencies = {
   dispatch: AppDispatch;
   getState: () => RootState;
   services: Services;

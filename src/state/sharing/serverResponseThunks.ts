@@ -135,7 +135,7 @@ export function applyChangesPage(page: ChangesPage): AppThunk {
   };
 }
 
-/** Applies the server's answer to sharing or joining the list of `header`. */
+/** Applies the server's response to sharing or joining the list of `header`. */
 export function applyMembership(header: SharedHeader, role: Role): AppThunk {
   return (dispatch) => {
     const list = dispatch(resolveList(header));
@@ -144,7 +144,7 @@ export function applyMembership(header: SharedHeader, role: Role): AppThunk {
   };
 }
 
-/** Applies the server's answer that the user has no access to `listId`. */
+/** Applies the server's response that the user has no access to `listId`. */
 export function applySharingEnd(listId: string): AppThunk {
   return (dispatch, getState) => {
     if (selectStoredList(getState(), listId)?.isLeaving)
