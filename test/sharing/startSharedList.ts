@@ -1,7 +1,9 @@
 import { loadHousehold, type SampleItem } from "@dev/samples/loadHousehold";
 import type { Result } from "@domain/result";
 import { parseInvitationCode } from "@domain/sharing/parseInvitationCode";
+import { addItem } from "@state/items/addItemThunks";
 
+import { setAppState } from "../fakes/appState";
 import { createFakeServer } from "../fakes/backend/server";
 import { getItems, getList } from "../startRuntime";
 import { runTimers } from "./runTimers";
@@ -58,6 +60,15 @@ export async function startSharedList(items?: SampleItem[]) {
   setup.alex.network.requests = [];
   sam.network.requests = [];
   return { ...setup, sam };
+}
+
+/** Sam has added Jam to Milk. Both apps are in the background, so Alex has not fetched it. */
+export async function startWithUnfetchedItem() {
+  const setup = await startSharedList();
+  setAppState("background");
+  setup.sam.dispatch(addItem(setup.listId, { name: "Jam" }));
+  await runTimers();
+  return setup;
 }
 
 /** Returns the sorted item names of "Weekly", each done one followed by " (done)". */

@@ -22,10 +22,15 @@ const readStoreNames = ({ state }: Device, listId: string) =>
 const getMarketId = ({ runtime }: Device) => getItem(runtime, "Milk").storeId!;
 
 describe("stores", () => {
-  test("a partner gets only the stores that the list uses, and does not own them", async () => {
+  test("a partner gets only the stores that the list uses", async () => {
     const { sam, listId } = await startSharedList(MARKET_MILK);
 
     expect(readStoreNames(sam, listId)).toEqual(["Market"]);
+  });
+
+  test("a list's stores do not become the partner's own", async () => {
+    const { sam } = await startSharedList(MARKET_MILK);
+
     expect(selectSortedStores(sam.state)).toEqual([]);
   });
 
@@ -127,15 +132,35 @@ describe("history", () => {
     });
   });
 
-  test("neither an echo of one's own item nor a partner's check-off counts as a use", async () => {
-    const { alex, sam, listId } = await startSharedList();
+  test("the echo of one's own item does not count as a use", async () => {
+    const { alex, listId } = await startSharedList();
 
     alex.dispatch(addItem(listId, { name: "Tea" }));
     await runTimers();
+
+    expect(findHistoryEntry(alex.state.history, "Tea")?.useCount).toBe(1);
+  });
+
+  test("a partner's check-off does not count as a use", async () => {
+    const { alex, sam, listId } = await startSharedList();
+    alex.dispatch(addItem(listId, { name: "Tea" }));
+    await runTimers();
+
     sam.dispatch(toggleItem(getItem(sam.runtime, "Tea")));
     await runTimers();
 
     expect(findHistoryEntry(alex.state.history, "Tea")?.useCount).toBe(1);
+  });
+
+  test("a quantity that a partner edits down to 1 is remembered", async () => {
+    const { alex, sam } = await startSharedList([
+      { name: "Milk", quantity: 6 },
+    ]);
+
+    alex.dispatch(updateItem(getItem(alex.runtime, "Milk"), { quantity: 1 }));
+    await runTimers();
+
+    expect(sam.state.history.entries).toMatchObject([{ lastQuantity: 1 }]);
   });
 });
 

@@ -114,7 +114,7 @@ test("a list that is corrupt on the phone comes back from iCloud", async () => {
   expect(readItemNames(alex)).toEqual(["Milk"]);
 });
 
-test("a list that is unreadable on one phone stays closed there and intact on the other", async () => {
+test("a list that is unreadable on one phone is not merged there and stays intact on the other", async () => {
   const { alex, secondPhone, listId } = await startTwoPhones();
   alex.storage.unreadableKeys.add(getListKey(listId));
 

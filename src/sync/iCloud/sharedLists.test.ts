@@ -52,15 +52,20 @@ test("a replica omits a list's role and sharing state", async () => {
   ]);
 });
 
-test("a replica omits a joined list, and reports that there is one", async () => {
+test("a replica omits a joined list", async () => {
   const { sam } = await startSharedList();
 
   await runICloudSyncs();
 
-  expect(await readReplicaContent(sam)).toMatchObject({
-    lists: [],
-    hasSharedLists: true,
-  });
+  expect((await readReplicaContent(sam)).lists).toEqual([]);
+});
+
+test("a replica reports that its phone has joined a list", async () => {
+  const { sam } = await startSharedList();
+
+  await runICloudSyncs();
+
+  expect((await readReplicaContent(sam)).hasSharedLists).toBe(true);
 });
 
 test("a joined list takes no changes from iCloud", async () => {

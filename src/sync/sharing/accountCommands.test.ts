@@ -1,24 +1,14 @@
-import { addItem } from "@state/items/addItemThunks";
 import { getListKey } from "@storage/keys";
 import { WRITE_RETRY_DELAY_MS } from "@storage/storageWriter";
-import { setAppState } from "@test/fakes/appState";
 import { dropRequest } from "@test/fakes/backend/backendClient";
 import { runTimers } from "@test/sharing/runTimers";
 import {
   readItemNames,
   startPrivateList,
   startSharedList,
+  startWithUnfetchedItem,
 } from "@test/sharing/startSharedList";
 import { getList } from "@test/startRuntime";
-
-/** Sam has added Jam, and Alex has not fetched it. */
-async function startWithUnfetchedItem() {
-  const setup = await startSharedList([]);
-  setAppState("background");
-  setup.sam.dispatch(addItem(setup.listId, { name: "Jam" }));
-  await runTimers();
-  return setup;
-}
 
 test("a cancelled sign-in creates no session", async () => {
   const { alex } = await startPrivateList();
@@ -41,7 +31,7 @@ test("a new display name reaches the partners", async () => {
   ]);
 });
 
-test("deleting the account makes its lists private and erases the credentials", async () => {
+test("deleting the account makes its lists private", async () => {
   const { alex } = await startSharedList();
 
   await alex.runtime.sharing.deleteAccount();
@@ -50,6 +40,13 @@ test("deleting the account makes its lists private and erases the credentials", 
     isShared: false,
     role: "owner",
   });
+});
+
+test("deleting the account erases the credentials", async () => {
+  const { alex } = await startSharedList();
+
+  await alex.runtime.sharing.deleteAccount();
+
   expect(await alex.services.credentialStorage.readCredentials()).toBeNull();
 });
 
@@ -60,7 +57,7 @@ test("an account is not deleted until a partner's last edit is fetched", async (
   const firstResult = await alex.runtime.sharing.deleteAccount();
   const secondResult = await alex.runtime.sharing.deleteAccount();
 
-  expect(readItemNames(alex)).toEqual(["Jam"]);
+  expect(readItemNames(alex)).toEqual(["Jam", "Milk"]);
   expect([firstResult.ok, secondResult.ok]).toEqual([false, true]);
 });
 

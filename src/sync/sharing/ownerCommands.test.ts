@@ -18,6 +18,7 @@ import {
   startInvitation,
   startPrivateList,
   startSharedList,
+  startWithUnfetchedItem,
   unwrapResult,
 } from "@test/sharing/startSharedList";
 import { getItem, getItems, getList } from "@test/startRuntime";
@@ -119,10 +120,7 @@ test("a removal succeeds even if the fetch after it fails", async () => {
 });
 
 test("stopping first fetches the partners' last edits", async () => {
-  const { alex, sam, listId } = await startSharedList();
-  setAppState("background");
-  sam.dispatch(addItem(listId, { name: "Jam" }));
-  await runTimers();
+  const { alex, listId } = await startWithUnfetchedItem();
 
   await alex.runtime.sharing.stopSharing(listId);
 

@@ -20,20 +20,41 @@ import { getList } from "@test/startRuntime";
 const readParticipantNames = ({ runtime }: Device) =>
   getList(runtime).participants.map(({ displayName }) => displayName);
 
-test("leaving offline hides the list, survives a restart and sends the last edits", async () => {
-  const { alex, sam, listId } = await startSharedList();
-  sam.setOnline(false);
-  sam.dispatch(addItem(listId, { name: "Jam" }));
-  sam.dispatch(leaveList(listId));
-  await runTimers();
-  await sam.restartApp();
-  expect(selectSortedLists(sam.state)).toEqual([]);
+describe("after leaving offline and a restart", () => {
+  async function leaveOffline() {
+    const setup = await startSharedList();
+    const { sam, listId } = setup;
+    sam.setOnline(false);
+    sam.dispatch(addItem(listId, { name: "Jam" }));
+    sam.dispatch(leaveList(listId));
+    await runTimers();
+    await sam.restartApp();
+    return setup;
+  }
 
-  sam.setOnline(true);
-  await runTimers();
+  test("the list stays hidden", async () => {
+    const { sam } = await leaveOffline();
 
-  expect(readParticipantNames(alex)).toEqual(["Alex"]);
-  expect(readItemNames(alex)).toEqual(["Jam", "Milk"]);
+    expect(selectSortedLists(sam.state)).toEqual([]);
+  });
+
+  test("reconnecting ends the membership", async () => {
+    const { alex, sam } = await leaveOffline();
+
+    sam.setOnline(true);
+    await runTimers();
+
+    expect(readParticipantNames(alex)).toEqual(["Alex"]);
+  });
+
+  test("reconnecting sends the last edits", async () => {
+    const { alex, sam } = await leaveOffline();
+
+    sam.setOnline(true);
+    await runTimers();
+
+    expect(readItemNames(alex)).toEqual(["Jam", "Milk"]);
+  });
 });
 
 test("a double tap on Leave discards no unsent edit", async () => {

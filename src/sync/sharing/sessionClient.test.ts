@@ -43,15 +43,26 @@ test("concurrent requests share one refresh", async () => {
   ).toHaveLength(1);
 });
 
-test("a refused refresh token stops all requests and keeps the outbox", async () => {
-  const { server, alex, listId } = await startSharedList();
-  server.accounts.revokeSessions();
+describe("a refused refresh token", () => {
+  async function editAfterRevocation() {
+    const { server, alex, listId } = await startSharedList();
+    server.accounts.revokeSessions();
+    alex.dispatch(addItem(listId, { name: "Tea" }));
+    await runTimers(2 * MAX_BACKOFF_MS);
+    return alex;
+  }
 
-  alex.dispatch(addItem(listId, { name: "Tea" }));
-  await runTimers(2 * MAX_BACKOFF_MS);
+  test("stops all requests", async () => {
+    const { network } = await editAfterRevocation();
 
-  expect(alex.network.requests).toEqual(["putItem", "refreshSession"]);
-  expect(getList(alex.runtime).outbox).toHaveLength(1);
+    expect(network.requests).toEqual(["putItem", "refreshSession"]);
+  });
+
+  test("keeps the outbox", async () => {
+    const { runtime } = await editAfterRevocation();
+
+    expect(getList(runtime).outbox).toHaveLength(1);
+  });
 });
 
 test("credentials that could not be read at launch are read again", async () => {
