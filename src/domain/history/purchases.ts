@@ -6,7 +6,7 @@ import type { Amount } from "../quantity/types";
 import type { EditContext } from "../records/types";
 import type { StoreIndex } from "../stores/storeIndex";
 import { getNameKey } from "../text/normalizeText";
-import { learnFromTrips } from "../walkingOrder/learnWalkingRanks";
+import { learnWalkingRanks } from "../walkingOrder/learnWalkingRanks";
 import type { WalkingRanks } from "../walkingOrder/walkingRank";
 import { findHistoryEntries, saveEntries } from "./history";
 import type { History, HistoryEntry } from "./types";
@@ -100,7 +100,7 @@ export function recordTrips(
     const times = group.items
       .filter(isNewPurchase)
       .flatMap((item) => item.checkedAt ?? []);
-    ranks = learnFromTrips(group.items, times, ranks);
+    ranks = learnWalkingRanks(group.items, times, ranks);
   }
 
   const doneEntries = findHistoryEntries(

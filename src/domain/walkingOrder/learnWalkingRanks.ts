@@ -1,16 +1,20 @@
+import { millisecondsInHour } from "date-fns/constants";
+
 import type { Item } from "../items/types";
 import { compareBySortIndex } from "../records/sortOrder";
+import { splitAtGaps } from "../splitAtGaps";
 import { getNameKey } from "../text/normalizeText";
 import { createRankEstimator, type WalkingRanks } from "./walkingRank";
 
-const MAX_TRIP_DURATION_MS = 2 * 60 * 60 * 1000;
+/** A longer interval between two check-offs in one store separates two trips. */
+const MAX_CHECK_OFF_INTERVAL_MS = 2 * millisecondsInHour;
 /** A trip with fewer check-offs is no evidence of a changed route. */
 const MIN_REORDER_ITEM_COUNT = 4;
 /** Leaves most of a gap to the unranked items that follow. Halving would exhaust a float in 40 items. */
 const RANK_GAP_FRACTION = 1 / 8;
 
-/** Returns the name keys of the latest trip, in check-off order. */
-function getTripNameKeys(groupItems: Item[]): string[] {
+/** Returns the name keys of each trip that holds one of `checkOffTimes`, all in check-off order. */
+function findTrips(groupItems: Item[], checkOffTimes: number[]): string[][] {
   const doneItems = groupItems
     .flatMap(({ id, name, sortIndex, checkedAt }) =>
       checkedAt === null ? [] : { id, name, sortIndex, checkedAt },
@@ -19,11 +23,14 @@ function getTripNameKeys(groupItems: Item[]): string[] {
       (first, second) =>
         first.checkedAt - second.checkedAt || compareBySortIndex(first, second),
     );
-  const startTime = (doneItems.at(-1)?.checkedAt ?? 0) - MAX_TRIP_DURATION_MS;
-  const nameKeys = doneItems
-    .filter((item) => item.checkedAt >= startTime)
-    .map((item) => getNameKey(item.name));
-  return [...new Set(nameKeys)];
+  const times = new Set(checkOffTimes);
+  return splitAtGaps(
+    doneItems,
+    (item) => item.checkedAt,
+    MAX_CHECK_OFF_INTERVAL_MS,
+  )
+    .filter((trip) => trip.some((item) => times.has(item.checkedAt)))
+    .map((trip) => [...new Set(trip.map((item) => getNameKey(item.name)))]);
 }
 
 function getSortedDistinctRanks(ranks: (number | undefined)[]): number[] {
@@ -56,16 +63,14 @@ function constrainRank(
 }
 
 /**
- * Returns the ranks that the latest check-off in `groupItems`, the open and done items
- * of one store, changes. The trip's ranked items exchange ranks to match the check-off
- * order, so no other item moves, and an unranked item gets a rank between its neighbours'.
+ * Returns `ranks` after the trip that checked off `nameKeys`. Its ranked items exchange ranks to match
+ * that order, so no other item moves, and an unranked item gets a rank between its neighbours'.
  */
-export function learnWalkingRanks(
+function learnFromTrip(
+  nameKeys: string[],
   groupItems: Item[],
   ranks: WalkingRanks,
 ): WalkingRanks {
-  const changedRanks = new Map<string, number>();
-  const nameKeys = getTripNameKeys(groupItems);
   // Ranks assigned before the trip's first ranked item would be unrelated to the learned route.
   const isAwaitingRankedItem =
     nameKeys.length < MIN_REORDER_ITEM_COUNT &&
@@ -73,7 +78,7 @@ export function learnWalkingRanks(
     groupItems.some(
       (item) => !item.checked && ranks.has(getNameKey(item.name)),
     );
-  if (nameKeys.length < 2 || isAwaitingRankedItem) return changedRanks;
+  if (nameKeys.length < 2 || isAwaitingRankedItem) return ranks;
 
   const learnedRanks = nameKeys.map((nameKey) => ranks.get(nameKey));
   const tripRanks =
@@ -88,37 +93,32 @@ export function learnWalkingRanks(
     groupItems.map((item) => ranks.get(getNameKey(item.name))),
   );
 
+  const updatedRanks = new Map(ranks);
   let previousRank = -Infinity;
   for (const [index, nameKey] of nameKeys.entries()) {
-    const nextRank = groupRanks.find((rank) => rank > previousRank);
+    const upperBound =
+      groupRanks.find((rank) => rank > previousRank) ?? Infinity;
     const rank =
       tripRanks[index] ??
-      constrainRank(estimateRank(nameKey), previousRank, nextRank ?? Infinity);
-    if (rank !== ranks.get(nameKey)) changedRanks.set(nameKey, rank);
+      constrainRank(estimateRank(nameKey), previousRank, upperBound);
+    updatedRanks.set(nameKey, rank);
     previousRank = rank;
   }
-  return changedRanks;
+  return updatedRanks;
 }
 
-/** Returns `ranks` after learning each trip in `groupItems` that holds one of `checkOffTimes`, oldest first. */
-export function learnFromTrips(
+/**
+ * Returns `ranks` after each trip that holds one of `checkOffTimes`, oldest first.
+ * `groupItems` are the open and done items of one store.
+ */
+export function learnWalkingRanks(
   groupItems: Item[],
   checkOffTimes: number[],
   ranks: WalkingRanks,
 ): WalkingRanks {
-  if (checkOffTimes.length === 0) return ranks;
-
-  const endTime = Math.max(...checkOffTimes);
-  const earlierRanks = learnFromTrips(
-    groupItems,
-    checkOffTimes.filter((time) => time < endTime - MAX_TRIP_DURATION_MS),
+  return findTrips(groupItems, checkOffTimes).reduce(
+    (currentRanks, nameKeys) =>
+      learnFromTrip(nameKeys, groupItems, currentRanks),
     ranks,
   );
-  const itemsAtEndTime = groupItems.filter(
-    (item) => (item.checkedAt ?? 0) <= endTime,
-  );
-  return new Map([
-    ...earlierRanks,
-    ...learnWalkingRanks(itemsAtEndTime, earlierRanks),
-  ]);
 }
