@@ -1,3 +1,4 @@
+import { groupByKey } from "../groupByKey";
 import type { Item } from "../items/types";
 import {
   compareBySortIndex,
@@ -102,13 +103,9 @@ export function getWalkingSortIndexes(
         first.rank - second.rank || first.nameIndex - second.nameIndex,
     );
 
-  const newRowsByInsertionIndex = new Map<number, typeof newRows>();
-  for (const newRow of newRows) {
-    const index = findInsertionIndex(rows, newRow.rank);
-    const gapRows = newRowsByInsertionIndex.get(index) ?? [];
-    gapRows.push(newRow);
-    newRowsByInsertionIndex.set(index, gapRows);
-  }
+  const newRowsByInsertionIndex = groupByKey(newRows, ({ rank }) =>
+    findInsertionIndex(rows, rank),
+  );
 
   const sortIndexes: number[] = [];
   for (const [index, gapRows] of newRowsByInsertionIndex) {

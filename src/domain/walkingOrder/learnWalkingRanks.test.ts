@@ -146,6 +146,22 @@ test("a check-off that is undone and repeated at the right time leaves the route
   expect(simulateInterruptedTrip(ROUTE, ranksAfterMistake)).toEqual(routeRanks);
 });
 
+test("a name that the catalogue lacks goes last, also when the route has another such name", () => {
+  const route = ["Apples", "Tulips", "Milk", "Tea"];
+
+  expect(
+    getOrderAfterAdding([...route, "Kindling"], simulateTrip(route)),
+  ).toEqual([...route, "Kindling"]);
+});
+
+test("unranked aisles follow the previous aisle of a route that starts in a late one", () => {
+  const route = ["Wine", "Apples", "Bread", "Milk"];
+
+  expect(
+    getOrderAfterAdding([...route, "Salmon", "Ham"], simulateTrip(route)),
+  ).toEqual(["Wine", "Apples", "Bread", "Ham", "Salmon", "Milk"]);
+});
+
 test("a single check-off changes nothing", () => {
   expect(simulateTrip(["Milk"]).size).toBe(0);
 });

@@ -6,36 +6,45 @@ import { getNameKey } from "../text/normalizeText";
 export type WalkingRanks = ReadonlyMap<string, number>;
 
 const AISLE_RANK_STEP = 1000;
+/** Orders the unranked aisles that follow one learned rank, and is too small to reach the next. */
+const MIN_AISLE_RANK_STEP = 1 / 1024;
 
-/** An undefined `aisle` ranks after all others. */
-function getAisleRank(aisle: Aisle | undefined): number {
-  return (aisle ? AISLES.indexOf(aisle) : AISLES.length) * AISLE_RANK_STEP;
-}
-
-export const AISLE_RANKS = [...AISLES, undefined].map(getAisleRank);
+export const AISLE_RANKS = AISLES.map((_, index) => index * AISLE_RANK_STEP);
 
 /**
- * The returned function gives a name's learned rank, else the highest learned rank
- * of its aisle among `groupNames`, else the rank of that aisle in the catalogue.
+ * The returned function gives a name's learned rank, else the highest learned rank of its
+ * aisle among `groupNames`, else a rank after the previous aisle's. A name in no aisle ranks last.
  */
 export function createRankEstimator(
   groupNames: string[],
   ranks: WalkingRanks,
 ): (name: string) => number {
-  const ranksByAisle = new Map<Aisle | undefined, number>();
+  const ranksByAisle = new Map<Aisle, number>();
+  let lastRank = AISLES.length * AISLE_RANK_STEP;
   for (const name of groupNames) {
     const rank = ranks.get(getNameKey(name));
+    if (rank === undefined) continue;
+    lastRank = Math.max(lastRank, rank + 1);
     const aisle = findCatalogueMatch(name)?.aisle;
-    if (aisle && rank !== undefined)
+    if (aisle)
       ranksByAisle.set(aisle, Math.max(rank, ranksByAisle.get(aisle) ?? rank));
+  }
+
+  // A route that starts in a late aisle has only ranks above those of the earlier aisles.
+  let previousRank = -Infinity;
+  for (const [index, aisle] of AISLES.entries()) {
+    previousRank =
+      ranksByAisle.get(aisle) ??
+      Math.max(index * AISLE_RANK_STEP, previousRank + MIN_AISLE_RANK_STEP);
+    ranksByAisle.set(aisle, previousRank);
   }
 
   return (name) => {
     const aisle = findCatalogueMatch(name)?.aisle;
     return (
       ranks.get(getNameKey(name)) ??
-      ranksByAisle.get(aisle) ??
-      getAisleRank(aisle)
+      (aisle && ranksByAisle.get(aisle)) ??
+      lastRank
     );
   };
 }
