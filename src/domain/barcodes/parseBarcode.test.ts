@@ -8,6 +8,7 @@ test.each([
   ["UPC-A as iOS reports it", "042563008123", "ean13", "0042563008123", null],
   ["zero-padded EAN-8", "0000096385074", undefined, "96385074", null],
   ["scanned UPC-E", "04963406", "upc_e", "0049000006346", "04963406"],
+  ["UPC-E with inner zeros", "01000054", "upc_e", "0010000000054", "01000054"],
   ["typed UPC-E", "04963406", undefined, "0049000006346", "04963406"],
   ["typed EAN-8 or UPC-E", "02468150", undefined, "02468150", "0024681000050"],
   [

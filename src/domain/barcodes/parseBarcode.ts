@@ -47,7 +47,8 @@ function listCandidateCodes(digits: string, symbology?: string): string[] {
 export function parseBarcode(text: string, symbology?: string): Result<Scan> {
   const code = normalizeDigits(normalizeText(text)).replace(SEPARATORS, "");
   // Some decoders report a UPC-E code already expanded.
-  const digits = symbology === "upc_e" ? (compressToUpcE(code) ?? code) : code;
+  const isExpanded = symbology === "upc_e" && code.length > 8;
+  const digits = isExpanded ? (compressToUpcE(code) ?? code) : code;
   const issue = digitsSchema.safeParse(digits).error?.issues[0];
   if (issue) return createFailure(`Invalid barcode. ${issue.message}`);
 
