@@ -17,7 +17,7 @@ const UNIT_SPELLINGS: { pattern: string; unit: Unit; factor?: number }[] = [
   { pattern: "cl", unit: "ml", factor: 10 },
   { pattern: "dl", unit: "ml", factor: 100 },
   { pattern: "fl\\.? ?oz", unit: "ml", factor: 29.57353 },
-  { pattern: "l|ltrs?|lit(?:re|er)s?", unit: "l" },
+  { pattern: "l|lt|ltrs?|lit(?:re|er)s?", unit: "l" },
 ];
 const UNIT_MATCHERS = UNIT_SPELLINGS.map((spelling) => ({
   ...spelling,

@@ -21,7 +21,7 @@ const NUMERIC_NAME = new RegExp(
 );
 /** "1 lb 8 oz beef" and "cola 6 x 330 ml": either number alone would be a wrong amount. */
 const COMPOUND_AMOUNT = new RegExp(
-  `\\d ?lbs? \\d+ ?oz|\\d ?[x×] ?${MEASURE_PATTERN}$|\\d [x×] \\d+$`,
+  `\\d ?(?:lbs?|pounds?|kgs?|kilos?|l)\\.? \\d+ ?(?:oz|ounces?|g|grams?|ml)\\b|\\d ?[x×] ?${MEASURE_PATTERN}$|\\d [x×] \\d+$`,
   "i",
 );
 
@@ -33,8 +33,8 @@ const UNSUPPORTED_UNIT =
 const AMOUNT_EXPRESSIONS = [
   `,? ([x×] ?(?:${MEASURE_PATTERN}|${NUMBER_PATTERN}))$`,
   `^(${NUMBER_PATTERN} ?[x×])(?: |(?=${MEASURE_PATTERN} ))`,
-  `^(${MEASURE_PATTERN}|[x×]${NUMBER_PATTERN})[,:]? (?:of )?`,
-  `^(${NUMBER_PATTERN}) `,
+  `^(${MEASURE_PATTERN}|[x×] ?${NUMBER_PATTERN})[,:]? (?:of )?`,
+  `^(${NUMBER_PATTERN})(?: ?[-–](?= \\D))? `,
   `[,:]? (${MEASURE_PATTERN})$`,
   `[,:] (${NUMBER_PATTERN})$`,
 ].map((pattern) => new RegExp(pattern, "i"));
