@@ -1,3 +1,4 @@
+import { isUnit } from "../quantity/parseAmount";
 import { createFailure, type Result } from "../result";
 import { normalizeText } from "../text/normalizeText";
 import type { PastedItem, PastedLine } from "./types";
@@ -21,11 +22,11 @@ const CHAT_PREFIX = new RegExp(
 );
 /** Word copies its bullet as U+F0B7. */
 const BULLET =
-  /^(?:[•◦▪▫‣⁃●○■·◆❖►▶➢➤→➡👉🔸🔹\uF0B7]\uFE0F? ?|(?:\d\uFE0F?\u20E3|🔟)+ ?|[a-z]\) |[-–—*+>](?: |$)|[-–](?=[^-–])|\*(?=[^*]+$)|\(?\d{1,4}[.)](?: |$|(?=[a-z]{2})))/iu;
+  /^(?:[•◦▪▫◽◾‣⁃●○■·∙・◆❖★►▶➢➤»→➡👉🔸🔹\uF0B7]\uFE0F? ?|(?:\d\uFE0F?\u20E3|🔟)+ ?|[a-z]\) |[-–—*+>](?: |$)|[-–](?=[^-–])|\*(?=[^*]+$)|\(?\d{1,4}[.)](?: |$|(?=[a-z]{2})))/iu;
 /** Word copies its second-level bullet as the letter "o" and a tab. */
 const LETTER_BULLET = /^\s*o\t/;
 const BOLD_PREFIX = /^\*\*([^*]+)\*\*/;
-const OPEN_CHECKBOX = /^(?:\[ ?\]|\( \)|[☐□◻⬜◯🔲])\uFE0F? ?/u;
+const OPEN_CHECKBOX = /^(?:\[ ?\]|\( \)|[☐□▢◻⬜◯🔲])\uFE0F? ?/u;
 const TICKED_CHECKBOX =
   /^(?:\[[x✓✔v]\]|\(x\)|[☑☒✅✓✔])\uFE0F? ?| ?[☑✅✓✔]\uFE0F?$/i;
 const STRIKETHROUGH = /^~~?([^~]+)~~?$/;
@@ -34,6 +35,7 @@ const TITLE =
   /\b(?:shopping|grocery) list\b|\b(?:shopping|groceries|list|to buy|to get|(?:weekly|big) shop)\W*$|\b(?:get|buy|need|please|pick up|these):$|^(?:items?|products?|ingredients|name):?$/i;
 const DIVIDER = /^(?:[-–—=_*#~.,:; ]*|```\w*)$/;
 const QUOTED_PREFIX = /^"((?:[^"]|"")+)"(.*)$/;
+const MIN_NUMBERED_LINE_COUNT = 4;
 
 export type LineContent = {
   content: string;
@@ -57,6 +59,19 @@ export function isDivider(content: string): boolean {
 
 export function isTitle(content: string): boolean {
   return content.startsWith(TITLE_PREFIX) || TITLE.test(content);
+}
+
+/** Leading integers that count 1, 2, 3, 4 through the whole text, with no unit after them, are not quantities. */
+export function isNumbering(
+  prefixes: { integer: string; nextWord: string }[],
+): boolean {
+  return (
+    prefixes.length >= MIN_NUMBERED_LINE_COUNT &&
+    prefixes.every(
+      ({ integer, nextWord }, index) =>
+        Number(integer) === index + 1 && !isUnit(nextWord),
+    )
+  );
 }
 
 /** Removes a chat's prefix and the list markers: a bullet or number, a checkbox and a strikethrough. */

@@ -32,6 +32,10 @@ test.each([
   "1. Milk\n2. 2 kg Potatoes",
   "1)\tMilk\n2)\tPotatoes, 2 kg",
   "- [ ] Milk\n- [ ] 2 kg Potatoes\n- [ ]",
+  "▢ Milk\n▢2 kg Potatoes",
+  "◽️ Milk\n◾ 2 kg Potatoes",
+  "★ Milk\n∙ 2 kg Potatoes",
+  "・Milk\n» 2 kg Potatoes",
   "☐ Milk\n☐ 2 kg Potatoes",
   "Shopping list\n=====\nMilk\n2 kg Potatoes",
   "Saturday\n\n- Milk\n- 2 kg Potatoes",
@@ -118,9 +122,21 @@ test.each([
 test.each([
   "1 Milk\n2 Eggs\n3 Tea\n4 Jam",
   "1 - Milk\n2 - Eggs\n3 - Tea\n4 - Jam",
+  "1- Milk\n2- Eggs\n3- Tea\n4- Jam",
+  "1\tMilk\n2\tEggs\n3\tTea\n4\tJam",
+  "#,Item,Qty\n1,Milk,\n2,Eggs,\n3,Tea,\n4,Jam,",
 ])("the numbers of %j are not quantities", (text) => {
   expect(parseItems(text)).toEqual(parseItems("Milk\nEggs\nTea\nJam"));
 });
+
+test.each(["- Milk\t2", "☐\tMilk\t2", "Market:\nMilk \t 2\t"])(
+  "the number after the last tab of %j is a quantity",
+  (text) => {
+    expect(parseItems(text)).toMatchObject([
+      { name: "Milk", amount: { quantity: 2 } },
+    ]);
+  },
+);
 
 test("a title above ticked checkboxes is not an item", () => {
   expect(parseItems("Saturday\n- [x] Milk")).toMatchObject([{ name: "Milk" }]);

@@ -1,10 +1,10 @@
-import { isUnit } from "../quantity/parseAmount";
 import { createSuccess } from "../result";
 import { getNameKey } from "../text/normalizeText";
 import {
   createItemLine,
   isBlank,
   isDivider,
+  isNumbering,
   isTitle,
   isTooLong,
   LINE_TOO_LONG,
@@ -15,8 +15,9 @@ import { findHeadingText, parseStoreText } from "./parseHeading";
 import { isRecognizedItem, parseItemText } from "./parseItemText";
 import type { PastedLine } from "./types";
 
-const LEADING_INTEGER = /^\d+(?::| [-–—])? (\S+)/;
-const MIN_NUMBERED_LINE_COUNT = 4;
+const LEADING_INTEGER = /^(\d+)(?::| ?[-–—])? (\S+)/;
+/** As a space, this tab would make the number part of the name, as in "Omega 3". */
+const TAB_BEFORE_QUANTITY = /\s*\t *(?=\d{1,4}(?:[.,]\d+)?\s*$)/;
 
 type NoteLine = LineContent & {
   text: string;
@@ -29,7 +30,9 @@ function readLines(lines: string[], storeNames: string[]): NoteLine[] {
   const storeKeys = new Set(storeNames.map(getNameKey));
   return lines.flatMap((text, index) => {
     if (isBlank(text)) return [];
-    const line = stripMarkers(isTooLong(text) ? "" : text);
+    const line = stripMarkers(
+      isTooLong(text) ? "" : text.trim().replace(TAB_BEFORE_QUANTITY, ", "),
+    );
     const storeName = storeKeys.has(getNameKey(line.content))
       ? line.content
       : undefined;
@@ -45,28 +48,21 @@ function readLines(lines: string[], storeNames: string[]): NoteLine[] {
   });
 }
 
-/**
- * Leading integers that count 1, 2, 3, 4 through the whole text are numbering, not quantities.
- * They are removed from `text` too, because a flagged line is parsed again without its neighbours.
- */
+/** The numbers are removed from `text` too, because a flagged line is parsed again without its neighbours. */
 function stripNumbering(lines: NoteLine[]): NoteLine[] {
   // A line that is too long has no `content`, but its number counts.
   const getNumberedText = (line: NoteLine): string => line.content || line.text;
-  const matches = lines
+  const prefixes = lines
     .map((line) => LEADING_INTEGER.exec(getNumberedText(line)))
-    .filter((match) => match !== null);
+    .filter((match) => match !== null)
+    .map(([, integer = "", nextWord = ""]) => ({ integer, nextWord }));
   const isNumbered =
-    matches.length >= MIN_NUMBERED_LINE_COUNT &&
-    !lines.some((line) => line.hasMarker) &&
-    matches.every(
-      ([text, word = ""], index) =>
-        parseInt(text, 10) === index + 1 && !isUnit(word),
-    );
+    isNumbering(prefixes) && !lines.some((line) => line.hasMarker);
   return isNumbered
     ? lines.map((line) => ({
         ...line,
-        text: getNumberedText(line).replace(LEADING_INTEGER, "$1"),
-        content: line.content.replace(LEADING_INTEGER, "$1"),
+        text: getNumberedText(line).replace(LEADING_INTEGER, "$2"),
+        content: line.content.replace(LEADING_INTEGER, "$2"),
       }))
     : lines;
 }

@@ -45,6 +45,16 @@ test.each(["Total,2", "```", "Item,Qty"])(
   },
 );
 
+test.each([
+  ["1\tMilk\t2\n2\tEggs\t6\n3\tTea\t1\n4\tJam\t5", [2, 6, 1, 5]],
+  ["Qty\tItem\n1\tMilk\n2\tEggs\n3\tTea\n4\tJam", [1, 2, 3, 4]],
+  ["1\tl\tMilk\n2\tkg\tRice\n3\tg\tTea\n4\tpcs\tJam", [1, 2, 3, 4]],
+])("the quantities of %j are %j", (text, expected) => {
+  expect(parseItems(text).map((item) => item.amount?.quantity)).toEqual(
+    expected,
+  );
+});
+
 test("an item above the header row is kept", () => {
   expect(parseItems("Eggs", "Item,Qty", "Milk,2")).toMatchObject([
     { name: "Eggs" },

@@ -5,6 +5,7 @@ import {
   createItemLine,
   isBlank,
   isDivider,
+  isNumbering,
   isTitle,
   isTooLong,
   LINE_TOO_LONG,
@@ -21,6 +22,7 @@ const DELIMITERS = ["\t", ";", ",", "|"];
 /** The number of non-blank lines that are searched for a header row. */
 const HEADER_SEARCH_LINE_COUNT = 6;
 const SPACE_BEFORE_QUOTED_CELL = /[,;] (?="[^"])/g;
+const INTEGER_CELL = /^ *\d+ *$/;
 const TOTAL_CELL = /^(?:sub|grand )?totals?:?$/i;
 
 function splitRows(text: string, delimiter: string): string[][] {
@@ -48,6 +50,24 @@ function joinCells(cells: string[], delimiter: string): string {
     )
     .join(delimiter)
     .trimEnd();
+}
+
+/** Empties the cells of a first column that numbers the `rows`, unless its header names a quantity. */
+function stripRowNumbers(rows: string[][]): string[][] {
+  const hasInteger = ([cell = ""]: string[]): boolean =>
+    INTEGER_CELL.test(cell);
+  const prefixes = rows
+    .filter(hasInteger)
+    .map(([integer = "", nextCell = ""]) => ({
+      integer,
+      nextWord: nextCell.trim(),
+    }));
+  const isNumbered =
+    isNumbering(prefixes) &&
+    !rows.some(([cell = ""]) => findColumnRole(cell) === "quantity");
+  return isNumbered
+    ? rows.map((row) => (hasInteger(row) ? ["", ...row.slice(1)] : row))
+    : rows;
 }
 
 function isHeaderRow(cells: string[], delimiter: string): boolean {
@@ -100,50 +120,49 @@ export function parseTableLines(
   if (!isTable) return undefined;
 
   const delimiter = headerDelimiter ?? "\t";
+  const rows = stripRowNumbers(splitRows(lines.join("\n"), delimiter));
   let headerColumns: Column[] | undefined;
-  return splitRows(lines.join("\n"), delimiter).flatMap(
-    (row, rowIndex): PastedLine | [] => {
-      const text = joinCells(row, delimiter);
-      if (isBlank(text)) return [];
-      if (isTooLong(text)) return createItemLine(text, LINE_TOO_LONG);
+  return rows.flatMap((row, rowIndex): PastedLine | [] => {
+    const text = joinCells(row, delimiter);
+    if (isBlank(text)) return [];
+    if (isTooLong(text)) return createItemLine(text, LINE_TOO_LONG);
 
-      const cells = row.map(normalizeText);
-      const filledCells = cells.filter((cell) => cell !== "");
-      const [firstCell = ""] = filledCells;
-      if (!headerColumns && isHeaderRow(cells, delimiter)) {
-        headerColumns = cells.map((header) => ({
-          header,
-          role: findColumnRole(header),
-        }));
-        return { text, kind: "label" };
-      }
-      const isRepeatedHeader = cells.every(
-        (cell, index) => cell === headerColumns?.[index]?.header,
-      );
-      if (
-        isRepeatedHeader ||
-        cells.every(isDivider) ||
-        TOTAL_CELL.test(firstCell)
-      )
-        return { text, kind: "label" };
-      if (headerColumns)
-        return createItemLine(
-          text,
-          parseTableRow(cells, headerColumns, decimalSeparator),
-        );
-
-      const isTitleRow =
-        headerDelimiter === undefined
-          ? rowIndex === 0 && filledCells.length === 1 && isTitle(firstCell)
-          : !isRecognizedItem(firstCell, decimalSeparator);
-      if (isTitleRow) return { text, kind: "label" };
-      const columns = inferColumnRoles(filledCells, decimalSeparator).map(
-        (role) => ({ role }),
-      );
+    const cells = row.map(normalizeText);
+    const filledCells = cells.filter((cell) => cell !== "");
+    const [firstCell = ""] = filledCells;
+    if (!headerColumns && isHeaderRow(cells, delimiter)) {
+      headerColumns = cells.map((header) => ({
+        header,
+        role: findColumnRole(header),
+      }));
+      return { text, kind: "label" };
+    }
+    const isRepeatedHeader = cells.every(
+      (cell, index) => cell === headerColumns?.[index]?.header,
+    );
+    if (
+      isRepeatedHeader ||
+      cells.every(isDivider) ||
+      TOTAL_CELL.test(firstCell)
+    )
+      return { text, kind: "label" };
+    if (headerColumns)
       return createItemLine(
         text,
-        parseTableRow(filledCells, columns, decimalSeparator),
+        parseTableRow(cells, headerColumns, decimalSeparator),
       );
-    },
-  );
+
+    const isTitleRow =
+      headerDelimiter === undefined
+        ? rowIndex === 0 && filledCells.length === 1 && isTitle(firstCell)
+        : !isRecognizedItem(firstCell, decimalSeparator);
+    if (isTitleRow) return { text, kind: "label" };
+    const columns = inferColumnRoles(filledCells, decimalSeparator).map(
+      (role) => ({ role }),
+    );
+    return createItemLine(
+      text,
+      parseTableRow(filledCells, columns, decimalSeparator),
+    );
+  });
 }
