@@ -1,9 +1,13 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import { MAX_CACHED_PRODUCT_COUNT } from "@constants/limits";
 
 import type { LookupResult, Product, ProductsByBarcode } from "./types";
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-const TIME_TO_LIVE_MS = { found: 30 * DAY_MS, notFound: DAY_MS };
+const TIME_TO_LIVE_MS = {
+  found: 30 * millisecondsInDay,
+  notFound: millisecondsInDay,
+};
 
 export function isFailedLookup({ lookupState }: LookupResult): boolean {
   return lookupState === "pending" || lookupState === "error";
