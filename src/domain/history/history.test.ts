@@ -15,8 +15,11 @@ const history = recordItemUses(
 const snapshot = createHistorySnapshot(history, ["Milk"]);
 const historyWithoutMilk = forgetEntries(history, ["milk"], buildContext(1000));
 
-test("forgetting is a newer version of the entry, even on a slow clock", () => {
+test("forgetting removes the entry", () => {
   expect(historyWithoutMilk.entries).toEqual([]);
+});
+
+test("forgetting is a newer version of the entry, even on a slow clock", () => {
   expect(getVersionTime(historyWithoutMilk.forgottenEntries[0]!.version)).toBe(
     5001,
   );

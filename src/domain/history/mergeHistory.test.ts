@@ -19,7 +19,7 @@ const buildForgottenHistory = (time: number) => ({
 
 const CLEARED_HISTORY = createClearedHistory(buildHistory(5000), 1000);
 
-test.each<[string, History, History]>([
+describe.each<[string, History, History]>([
   [
     "a newer entry replaces an older one whole",
     buildHistory(2000),
@@ -45,9 +45,14 @@ test.each<[string, History, History]>([
     recordItemUses(CLEARED_HISTORY, [{ name: "Tea" }], buildContext(1000)),
     CLEARED_HISTORY,
   ],
-])("%s, in either order", (_, newer, older) => {
-  expect(mergeHistory(older, newer)).toEqual(newer);
-  expect(mergeHistory(newer, older)).toBe(newer);
+])("%s", (_, newer, older) => {
+  test("when it is remote", () => {
+    expect(mergeHistory(older, newer)).toEqual(newer);
+  });
+
+  test("when it is local, which returns the same object", () => {
+    expect(mergeHistory(newer, older)).toBe(newer);
+  });
 });
 
 test("a merge past the limit drops the least recently used entry", () => {

@@ -1,14 +1,14 @@
 import fc from "fast-check";
 
-import { getPastedItems } from "@test/getPastedItems";
-
 import {
   MAX_ITEM_NAME_LENGTH,
   MAX_LIST_NAME_LENGTH,
   MAX_NOTE_LENGTH,
   MAX_STORE_NAME_LENGTH,
 } from "@constants/limits";
+import { quantityArbitrary } from "@test/arbitraries";
 import { buildItem, buildStore } from "@test/builders";
+import { getPastedItems } from "@test/getPastedItems";
 
 import { DEFAULT_AMOUNT, UNITS } from "../quantity/types";
 import { countCodePoints, normalizeText } from "../text/normalizeText";
@@ -58,7 +58,7 @@ const SYNTAX_TOKENS = [
   ...["Shopping list", ",Item,Qty,", "[1/1, 10:00] Sam: ", "Milk"],
 ];
 
-function buildTextArbitrary(maxLength: number) {
+function buildFieldArbitrary(maxLength: number) {
   return fc
     .oneof(
       fc.string({ unit: fc.constantFrom(...SYNTAX_TOKENS), maxLength: 2 }),
@@ -70,18 +70,15 @@ function buildTextArbitrary(maxLength: number) {
 }
 
 const itemArbitrary = fc.record({
-  name: buildTextArbitrary(MAX_ITEM_NAME_LENGTH),
-  quantity: fc.oneof(
-    fc.constantFrom(1, 2, 1.125, 1000),
-    fc.integer({ min: 10, max: 9_999_000 }).map((value) => value / 1000),
-  ),
+  name: buildFieldArbitrary(MAX_ITEM_NAME_LENGTH),
+  quantity: fc.oneof(fc.constantFrom(1, 2, 1.125, 1000), quantityArbitrary),
   unit: fc.oneof(fc.constant(DEFAULT_AMOUNT.unit), fc.constantFrom(...UNITS)),
-  note: fc.option(buildTextArbitrary(MAX_NOTE_LENGTH), { freq: 2 }),
+  note: fc.option(buildFieldArbitrary(MAX_NOTE_LENGTH), { freq: 2 }),
   checked: fc.boolean(),
 });
 const groupArbitrary = fc.record({
   store: fc.option(
-    fc.record({ name: buildTextArbitrary(MAX_STORE_NAME_LENGTH) }),
+    fc.record({ name: buildFieldArbitrary(MAX_STORE_NAME_LENGTH) }),
     { nil: undefined },
   ),
   items: fc.array(itemArbitrary, { minLength: 1, maxLength: 4 }),
@@ -91,7 +88,7 @@ const separatorArbitrary = fc.constantFrom(".", ",", "٫");
 test("any list pastes back unchanged, with any pair of decimal separators", () => {
   fc.assert(
     fc.property(
-      buildTextArbitrary(MAX_LIST_NAME_LENGTH),
+      buildFieldArbitrary(MAX_LIST_NAME_LENGTH),
       fc.array(groupArbitrary, { maxLength: 3 }),
       separatorArbitrary,
       separatorArbitrary,

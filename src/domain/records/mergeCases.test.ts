@@ -3,7 +3,7 @@ import { mergeRecord } from "./mergeRecord";
 import type { SyncedRecord } from "./types";
 
 describe("mergeRecord agrees with the server", () => {
-  it.each(mergeCases)("$name", ({ local, remote, expected }) => {
+  test.each(mergeCases)("$name", ({ local, remote, expected }) => {
     expect(mergeRecord<SyncedRecord>(local, remote)).toEqual(expected);
   });
 });

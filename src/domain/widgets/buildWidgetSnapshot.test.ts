@@ -46,9 +46,10 @@ test("an item of a deleted store has no store name or colour", () => {
   expect(items).toMatchObject([{ storeName: null, colorIndex: null }]);
 });
 
-test("a snapshot of 1,000 items holds 12 and counts all of them", () => {
-  const snapshot = buildSnapshot(buildNumberedItems(1000));
+test("a snapshot holds at most 12 items", () => {
+  expect(buildSnapshot(buildNumberedItems(1000)).items).toHaveLength(12);
+});
 
-  expect(snapshot.items).toHaveLength(12);
-  expect(snapshot.totalCount).toBe(1000);
+test("a snapshot counts the items that it does not hold", () => {
+  expect(buildSnapshot(buildNumberedItems(1000)).totalCount).toBe(1000);
 });
