@@ -49,6 +49,19 @@ const config: ExpoConfig = {
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
       NSPrivacyTracking: false,
+      // What the server stores about a person who shares a list.
+      NSPrivacyCollectedDataTypes: [
+        "NSPrivacyCollectedDataTypeUserID",
+        "NSPrivacyCollectedDataTypeName",
+        "NSPrivacyCollectedDataTypeOtherUserContent",
+      ].map((dataType) => ({
+        NSPrivacyCollectedDataType: dataType,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: [
+          "NSPrivacyCollectedDataTypePurposeAppFunctionality",
+        ],
+      })),
       // expo-widgets uses the app group's UserDefaults and has no manifest of its own.
       NSPrivacyAccessedAPITypes: [
         {
@@ -86,8 +99,9 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
-    // Mods run in reverse order, so this one must be first to see the others' output.
+    // Mods run in reverse order, so these two must be first to see the others' output.
     "./plugins/withoutUnusedCapabilities",
+    "./plugins/withWidgetPrivacyManifest",
     [
       "expo-camera",
       {
@@ -138,13 +152,14 @@ const config: ExpoConfig = {
     "expo-background-task",
     "expo-font",
     "expo-image",
-    "expo-localization",
+    // The app is in English and its icons do not mirror. Android would otherwise mirror its layout.
+    ["expo-localization", { supportsRTL: false }],
     "./plugins/withAsyncStorageSize",
     "./plugins/withBackupRules",
     "./plugins/withoutMlKitMetrics",
   ],
   // Open Food Facts receives `contact` in the User-Agent header.
-  extra: { contact: process.env.PUNNET_CONTACT ?? APPLICATION_ID },
+  extra: { contact: process.env.PUNNET_CONTACT || APPLICATION_ID },
   experiments: { reactCompiler: true },
 };
 

@@ -9,7 +9,12 @@ const COMPONENTS = {
   receiver: ["scheduling.jobscheduling.AlarmManagerSchedulerBroadcastReceiver"],
 };
 
-/** expo-camera links Google ML Kit, whose usage metrics have no switch. This removes the components that upload them. */
+/**
+ * Removes the components that upload the usage metrics of Google ML Kit, which
+ * expo-camera links. No setting disables them.
+ *
+ * @type {import("expo/config-plugins").ConfigPlugin}
+ */
 module.exports = function withoutMlKitMetrics(config) {
   return withAndroidManifest(config, (manifestConfig) => {
     const manifest = AndroidConfig.Manifest.ensureToolsAvailable(

@@ -50,10 +50,12 @@ async function checkNativeProjects(): Promise<void> {
 
     runPrebuild(projectDirectory, `https://${SERVER_HOST}`);
     checkIosProject(projectDirectory, SERVER_HOST);
-    console.log("ios: entitlements, Info.plist and widget target are correct");
+    console.log(
+      "ios: entitlements, Info.plist, privacy manifest and widget target are correct",
+    );
     await checkAndroidProject(projectDirectory, SERVER_HOST);
     console.log(
-      "android: libraries, permissions, app links and backup rules are correct",
+      "android: libraries, manifest, resources and Gradle properties are correct",
     );
   } finally {
     rmSync(projectDirectory, { recursive: true });

@@ -136,6 +136,23 @@ function checkBackupRules(manifest: Manifest, mainDirectory: string): void {
   );
 }
 
+function checkLayoutDirection(mainDirectory: string): void {
+  assert.match(
+    readFileSync(path.join(mainDirectory, "res/values/strings.xml"), "utf8"),
+    /name="ExpoLocalization_supportsRTL"[^>]*>false</,
+  );
+}
+
+function checkAsyncStorageSize(projectDirectory: string): void {
+  assert.match(
+    readFileSync(
+      path.join(projectDirectory, "android/gradle.properties"),
+      "utf8",
+    ),
+    /^AsyncStorage_db_size_in_MB=256$/m,
+  );
+}
+
 export async function checkAndroidProject(
   projectDirectory: string,
   serverHost: string,
@@ -150,4 +167,6 @@ export async function checkAndroidProject(
   checkAppLinks(manifest, serverHost);
   checkMlKitMetrics(manifest);
   checkBackupRules(manifest, mainDirectory);
+  checkLayoutDirection(mainDirectory);
+  checkAsyncStorageSize(projectDirectory);
 }

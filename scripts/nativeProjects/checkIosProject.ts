@@ -6,6 +6,7 @@ import plist from "@expo/plist";
 import { IOSConfig } from "expo/config-plugins";
 
 const WIDGET_TARGET = "ExpoWidgetsTarget";
+const PRIVACY_MANIFEST_PATH = "Punnet/PrivacyInfo.xcprivacy";
 const ICLOUD_CONTAINER_ID = "iCloud.app.punnet";
 const APP_GROUP_ID = "group.app.punnet";
 const APP_GROUP_ENTITLEMENT = {
@@ -78,11 +79,43 @@ function checkWidgetTarget(projectDirectory: string): void {
   );
 }
 
+function checkPrivacyManifest(projectDirectory: string): void {
+  const { NSPrivacyCollectedDataTypes } = plist.parse(
+    readIosFile(projectDirectory, PRIVACY_MANIFEST_PATH),
+  );
+  assert.deepEqual(
+    NSPrivacyCollectedDataTypes.map(
+      (entry: Record<string, unknown>) => entry.NSPrivacyCollectedDataType,
+    ),
+    [
+      "NSPrivacyCollectedDataTypeUserID",
+      "NSPrivacyCollectedDataTypeName",
+      "NSPrivacyCollectedDataTypeOtherUserContent",
+    ],
+  );
+}
+
+function checkWidgetResources(projectDirectory: string): void {
+  const project = IOSConfig.XcodeUtils.getPbxproj(projectDirectory);
+  const [targetUuid] = IOSConfig.Target.findNativeTargetByName(
+    project,
+    WIDGET_TARGET,
+  );
+  const { files } = project.pbxResourcesBuildPhaseObj(targetUuid);
+  const filePaths = files.map(({ value }: { value: string }) => {
+    const { fileRef } = project.pbxBuildFileSection()[value];
+    return project.pbxFileReferenceSection()[fileRef].path;
+  });
+  assert.deepEqual(filePaths, [`"../${PRIVACY_MANIFEST_PATH}"`]);
+}
+
 export function checkIosProject(
   projectDirectory: string,
   serverHost: string,
 ): void {
   checkEntitlements(projectDirectory, serverHost);
   checkInfoPlist(projectDirectory);
+  checkPrivacyManifest(projectDirectory);
   checkWidgetTarget(projectDirectory);
+  checkWidgetResources(projectDirectory);
 }
