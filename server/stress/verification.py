@@ -1,4 +1,4 @@
-"""What must hold once the writes have stopped."""
+"""The invariants that the load test checks after its last write."""
 
 import asyncio
 from contextlib import suppress

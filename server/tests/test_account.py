@@ -23,12 +23,17 @@ def test_deletion_erases_the_user_and_their_lists(owner, participant, list_id, d
     assert list_id not in content
 
 
-def test_deleted_participant_leaves_the_list_and_its_items(owner, participant, list_id):
+def test_deleted_participant_is_removed_from_the_list(owner, participant, list_id):
+    participant.delete_account()
+
+    assert owner.get_member_names(list_id) == ["Alex"]
+
+
+def test_items_of_a_deleted_participant_are_kept(owner, participant, list_id):
     item = participant.add_item(list_id)
 
     participant.delete_account()
 
-    assert owner.get_member_names(list_id) == ["Alex"]
     assert owner.get_page(list_id)["items"] == [item]
 
 
@@ -38,7 +43,7 @@ def test_deleted_account_cannot_refresh(owner):
     assert get_error(owner.refresh_session()) == (401, "invalid_refresh_token")
 
 
-def test_deleted_account_cannot_list(owner):
+def test_deleted_account_cannot_get_lists(owner):
     owner.delete_account()
 
     assert get_error(owner.send_request("GET", "/lists")) == (401, "invalid_token")

@@ -25,6 +25,17 @@ def production_server(production_environment):
         yield process
 
 
+@pytest.fixture(scope="module")
+def unreachable_address():
+    return f"127.0.0.1:{find_free_port()}/punnet"
+
+
+@pytest.fixture(scope="module")
+def offline_dev_result(unreachable_address):
+    database_url = f"postgresql://kim:hunter2@{unreachable_address}"
+    return run_module("dev", environment={"DATABASE_URL": database_url})
+
+
 def test_production_refuses_a_test_login(production_server, connect_client):
     client = connect_client(production_server)
 
@@ -80,15 +91,18 @@ def test_dev_token_outlives_the_process_that_issued_it(server, connect_client, d
     assert response.status_code == 200
 
 
-def test_dev_reports_an_unreachable_database_in_one_line():
-    address = f"127.0.0.1:{find_free_port()}/punnet"
+def test_dev_names_an_unreachable_database_in_one_line(offline_dev_result, unreachable_address):
+    [line] = (offline_dev_result.stdout + offline_dev_result.stderr).splitlines()
 
-    result = run_module("dev", environment={"DATABASE_URL": f"postgresql://kim:hunter2@{address}"})
+    assert unreachable_address in line
 
-    [line] = (result.stdout + result.stderr).splitlines()
-    assert result.returncode == 0
-    assert address in line
-    assert "hunter2" not in line
+
+def test_dev_hides_the_password_of_an_unreachable_database(offline_dev_result):
+    assert "hunter2" not in offline_dev_result.stdout + offline_dev_result.stderr
+
+
+def test_dev_exits_successfully_without_a_database(offline_dev_result):
+    assert offline_dev_result.returncode == 0
 
 
 def test_dev_shuts_down_gracefully_after_a_repeated_sigint():

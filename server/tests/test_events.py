@@ -30,6 +30,19 @@ def socket(server, participant):
         yield participant_socket
 
 
+@pytest.fixture
+def interrupt_listen_connection(server, connect_client, database, socket):
+    """Terminate the LISTEN connection, wait for a new one and return `socket`'s close code."""
+
+    def terminate_and_wait():
+        terminate_connections(database, LISTENER_APPLICATION_NAME)
+        close_code = receive_close_code(socket)
+        wait_until_healthy(connect_client(server))
+        return close_code
+
+    return terminate_and_wait
+
+
 def test_edit_reaches_a_socket_on_another_process(owner, list_id, socket):
     owner.add_item(list_id)
 
@@ -138,16 +151,24 @@ def test_socket_closes_when_its_token_expires(client, owner, secret_key, monkeyp
         assert socket.receive()["code"] == 4401
 
 
-def test_events_resume_after_the_listen_connection_is_killed(
-    server, connect_client, database, participant, list_id, socket
+def test_lost_listen_connection_closes_the_socket(interrupt_listen_connection):
+    assert interrupt_listen_connection() == 1013
+
+
+def test_events_resume_after_a_lost_listen_connection(
+    server, participant, list_id, interrupt_listen_connection
 ):
-    log_offset = len(server.log_path.read_text())
-    terminate_connections(database, LISTENER_APPLICATION_NAME)
-    assert receive_close_code(socket) == 1013
-    wait_until_healthy(connect_client(server))
+    interrupt_listen_connection()
 
     with subscribe_to_events(server, participant.access_token) as new_socket:
         participant.add_item(list_id)
 
         assert receive_message(new_socket)["cursor"] == participant.get_cursor(list_id)
+
+
+def test_lost_listen_connection_logs_no_traceback(server, interrupt_listen_connection):
+    log_offset = len(server.log_path.read_text())
+
+    interrupt_listen_connection()
+
     assert "Traceback" not in server.log_path.read_text()[log_offset:]

@@ -98,10 +98,15 @@ def test_batch_version_with_no_successor_is_refused(owner, list_id, key, build_r
     assert_names_field(response, f"{key}.0.fieldVersions.name")
 
 
-def test_header_version_with_no_successor_is_refused(owner, list_id):
+def test_uploaded_header_version_with_no_successor_is_refused(owner, list_id):
     header = rename_at_max_time(build_header(list_id))
 
     assert_names_field(owner.upload_batch(list_id, header=header), "header.fieldVersions.name")
+
+
+def test_shared_header_version_with_no_successor_is_refused(owner, list_id):
+    header = rename_at_max_time(build_header(list_id))
+
     assert_names_field(owner.share_list(list_id, **header), "header.fieldVersions.name")
 
 

@@ -45,14 +45,19 @@ def test_names_are_escaped(client, owner):
     assert "&lt;/title&gt;&lt;em&gt;{{ 7 * 7 }}" in page
 
 
-def test_expired_page_hides_the_list(client, code, database):
+def test_expired_link_shows_the_not_found_page(client, code, database):
     expire_rows(database, "invitations")
 
     response = client.get(f"/i/{code}")
 
     assert response.status_code == 404
     assert "This invitation no longer works" in response.text
-    assert "Weekly" not in response.text
+
+
+def test_expired_link_hides_the_list(client, code, database):
+    expire_rows(database, "invitations")
+
+    assert "Weekly" not in client.get(f"/i/{code}").text
 
 
 def test_page_keeps_its_url_out_of_caches_and_referrers(client, code):

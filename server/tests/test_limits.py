@@ -10,6 +10,13 @@ def full_list_items(owner, list_id):
     return owner.add_items(list_id, 2000)
 
 
+@pytest.fixture
+def user_with_100_lists(non_member):
+    for _ in range(100):
+        non_member.create_list()
+    return non_member
+
+
 def test_full_list_refuses_a_new_item(owner, list_id, full_list_items):
     response = owner.put_item(build_item(list_id))
 
@@ -53,10 +60,11 @@ def test_list_refuses_member_51(client, non_member, code):
     assert get_error(non_member.accept_invitation(code)) == (409, "participant_limit_reached")
 
 
-def test_user_cannot_share_or_join_list_101(non_member, code):
-    for _ in range(100):
-        non_member.create_list()
+def test_user_cannot_share_list_101(user_with_100_lists):
+    response = user_with_100_lists.share_list(generate_id(), create=True)
 
-    expected = (409, "list_limit_reached")
-    assert get_error(non_member.share_list(generate_id(), create=True)) == expected
-    assert get_error(non_member.accept_invitation(code)) == expected
+    assert get_error(response) == (409, "list_limit_reached")
+
+
+def test_user_cannot_join_list_101(user_with_100_lists, code):
+    assert get_error(user_with_100_lists.accept_invitation(code)) == (409, "list_limit_reached")

@@ -73,12 +73,17 @@ def test_sharing_again_starts_without_the_former_participants(owner, participant
     assert owner.get_member_names(list_id) == ["Alex"]
 
 
-def test_leaving_removes_only_the_participant(owner, participant, list_id):
+def test_leaving_removes_the_list_from_the_participants_lists(participant, list_id):
+    participant.unshare_list(list_id)
+
+    assert participant.get_lists() == []
+
+
+def test_leaving_keeps_the_participants_items(owner, participant, list_id):
     item = participant.add_item(list_id)
 
     participant.unshare_list(list_id)
 
-    assert participant.get_lists() == []
     assert owner.get_page(list_id)["items"] == [item]
 
 

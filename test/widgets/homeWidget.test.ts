@@ -22,6 +22,11 @@ const weeklySnapshot = buildSnapshot([
   ...buildNumberedItems(2, { checked: true }),
 ]);
 
+function findTextNode(text: string) {
+  const { nodes } = renderHomeWidget(weeklySnapshot, "systemMedium");
+  return nodes.find((node) => node.props.text === text)!;
+}
+
 test.each([
   ["systemSmall", "Weekly|6|Market|Milk|Oats|Pears|+3 more"],
   [
@@ -57,14 +62,18 @@ test("the large widget's bar shows the progress", () => {
   );
 });
 
-test("a long name is truncated to one line before its amount is", () => {
-  const snapshot = buildSnapshot([buildItem("W".repeat(80), { quantity: 3 })]);
+test("an item's name is limited to one line", () => {
+  const name = findTextNode("Milk");
 
-  const { nodes } = renderHomeWidget(snapshot, "systemMedium");
-  const [name, amount] = nodes.filter((node) => node.props.text).slice(-2);
+  expect(findModifier(name, "lineLimit")?.limit).toBe(1);
+});
 
-  expect(findModifier(name!, "lineLimit")?.limit).toBe(1);
-  expect(findModifier(amount!, "layoutPriority")?.priority).toBe(1);
+test("an item's name is truncated before its amount", () => {
+  const priorities = ["Milk", "1.5 L"].map(
+    (text) => findModifier(findTextNode(text), "layoutPriority")?.priority,
+  );
+
+  expect(priorities).toEqual([0, 1]);
 });
 
 test.each([

@@ -1,4 +1,4 @@
-"""Who has access to a list."""
+"""Memberships: access checks, list locks, and adding and removing members."""
 
 from sqlalchemy import bindparam
 from sqlmodel import col, delete, func, select
