@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
 
 import type { SampleItem } from "@dev/samples/loadHousehold";
 
@@ -42,6 +43,13 @@ export async function renderOpenList(
 export async function restartApp(runtime: Runtime) {
   screen.unmount();
   return renderRuntime(await restartRuntime(runtime));
+}
+
+/** Opens `url` in the running app, as a widget or another app does. */
+export async function openUrl(url: string) {
+  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall!;
+  await act(async () => listener({ url }));
+  await advanceTime(0);
 }
 
 async function pressControl(role: string, name: string | RegExp) {

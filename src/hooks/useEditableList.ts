@@ -1,5 +1,8 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
+import {
+  StackActions,
+  useFocusEffect,
+  useNavigation,
+} from "@react-navigation/native";
 
 import type { ShoppingList } from "@domain/lists/types";
 import { isAccessRevoked } from "@domain/sharing/membership";
@@ -15,10 +18,11 @@ export function useEditableList(listId: string): ShoppingList | undefined {
   const list = useAppSelector((state) => selectList(state, listId));
   const isRevoked = list !== undefined && isAccessRevoked(list);
 
-  useEffect(() => {
+  // A covered screen waits, because a link may have opened another list above it.
+  useFocusEffect(() => {
     if (isRevoked)
       navigation.dispatch(StackActions.popTo("ListDetail", { listId }));
-  }, [isRevoked, listId, navigation]);
+  });
 
   return isRevoked ? undefined : list;
 }

@@ -19,6 +19,7 @@ import {
   scanAndAdd,
   scanBarcode,
 } from "@test/scanning";
+import { renderJoinedList, runAndRender } from "@test/sharing/renderSharedList";
 import { getItems } from "@test/startRuntime";
 
 jest.mock("expo-haptics", () => ({
@@ -183,4 +184,13 @@ describe("the camera", () => {
 
     expect(queryCamera()).toHaveProp("enableTorch", true);
   });
+});
+
+test("the scanner closes when its list is no longer shared", async () => {
+  const { alex, listId } = await renderJoinedList();
+  await pressButton("Scan barcode");
+
+  await runAndRender(() => alex.runtime.sharing.stopSharing(listId));
+
+  expect(screen.getByText("This list is no longer shared")).toBeOnTheScreen();
 });

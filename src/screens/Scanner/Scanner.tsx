@@ -12,6 +12,7 @@ import type { RootScreenProps } from "@constants/navigation";
 import { spacing } from "@constants/theme";
 import { ThemeProvider, useThemeScheme } from "@contexts/ThemeProvider";
 import { SYMBOLOGIES } from "@domain/barcodes/types";
+import { useEditableList } from "@hooks/useEditableList";
 
 import { BarcodeField } from "./components/BarcodeField";
 import { CameraUnavailable } from "./components/CameraUnavailable";
@@ -29,6 +30,7 @@ export function Scanner({
   route,
 }: RootScreenProps<"Scanner">): ReactElement {
   const { listId, storeId } = route.params;
+  const list = useEditableList(listId);
   const colorScheme = useThemeScheme();
   const { status, isCameraActive, reportFailure, retryCamera } =
     useCameraAccess();
@@ -41,6 +43,7 @@ export function Scanner({
   const hasViewfinder = status === "checking" || status === "granted";
   const lastItem = addedItems.at(-1);
   const target = { listId, lastStoreId: lastItem ? lastItem.storeId : storeId };
+  if (!list) return <ScreenFrame />;
   return (
     <ScreenFrame
       sheet={
@@ -75,7 +78,10 @@ export function Scanner({
             )}
           </Viewfinder>
         )}
-        <ScannerTopBar listId={listId} onClose={navigation.goBack} />
+        <ScannerTopBar
+          listName={list.header.name}
+          onClose={navigation.goBack}
+        />
         <StorageBanner />
         <View
           testID="scanner-body"

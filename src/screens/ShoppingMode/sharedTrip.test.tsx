@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { addItem } from "@state/items/addItemThunks";
 import { setOnline } from "@test/fakes/netInfo";
 import {
+  openUrl,
   performAccessibilityAction,
   pressButton,
   pressCheckbox,
@@ -14,7 +15,7 @@ import {
   renderJoinedList,
   runAndRender,
 } from "@test/sharing/renderSharedList";
-import { getItem } from "@test/startRuntime";
+import { getItem, getList } from "@test/startRuntime";
 
 async function renderSharedTrip() {
   const setup = await renderJoinedList("sam", [
@@ -58,4 +59,13 @@ test("a trip ends when its list is no longer shared", async () => {
 
   expect(screen.getByText("This list is no longer shared")).toBeOnTheScreen();
   expect(runtime.reduxStore.getState().settings.activeTrip).toBeNull();
+});
+
+test("a list that a widget opened stays on screen when the trip under it is no longer shared", async () => {
+  const { alex, listId, runtime } = await renderSharedTrip();
+  await openUrl(`punnet://lists/${getList(runtime, "Hardware").header.id}`);
+
+  await runAndRender(() => alex.runtime.sharing.stopSharing(listId));
+
+  expect(screen.getByRole("heading", { name: "Hardware" })).toBeOnTheScreen();
 });

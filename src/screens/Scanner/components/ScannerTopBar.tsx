@@ -4,18 +4,13 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "@components/buttons/IconButton";
 import { AppText } from "@components/typography/AppText";
 import { sizes, spacing } from "@constants/theme";
-import { useAppSelector } from "@state/hooks";
-import { selectList } from "@state/lists/listSelectors";
 
-type ScannerTopBarProps = { listId: string; onClose: () => void };
+type ScannerTopBarProps = { listName: string; onClose: () => void };
 
 export function ScannerTopBar({
-  listId,
+  listName,
   onClose,
 }: ScannerTopBarProps): ReactElement {
-  const listName = useAppSelector(
-    (state) => selectList(state, listId)?.header.name,
-  );
   return (
     <View style={styles.bar}>
       <IconButton icon="close" label="Close" onPress={onClose} />
