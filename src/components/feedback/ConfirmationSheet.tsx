@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@constants/theme";
+import { useAnnouncement } from "@hooks/useAnnouncement";
 
 import { Button } from "../buttons/Button";
 import { FieldError } from "../forms/FieldError";
@@ -27,12 +28,19 @@ export function ConfirmationSheet({
   onConfirm,
   onCancel,
 }: ConfirmationSheetProps): ReactElement {
+  useAnnouncement(`${title} ${message}`);
   return (
     <Sheet
       onClose={onCancel}
       actions={
         <>
-          <Button label="Cancel" variant="tinted" isWide onPress={onCancel} />
+          <Button
+            label="Cancel"
+            variant="tinted"
+            isWide
+            disabled={isBusy}
+            onPress={onCancel}
+          />
           <Button
             label={confirmLabel}
             variant="danger"

@@ -127,18 +127,39 @@ test("Discard leaves the item unchanged", async () => {
   expect(getItem(runtime, "Milk").note).toBeNull();
 });
 
-test("Android's back button closes the sheet and stays on the list", async () => {
+describe("Android's back button", () => {
   const addListener = jest.spyOn(BackHandler, "addEventListener");
-  await openEditor();
 
-  // Android calls the most recently added listener first.
-  act(
-    () =>
-      void addListener.mock.lastCall?.[1]({
-        type: "hardwareBackPress",
-        timeStamp: 0,
-      }),
-  );
+  function pressBackButton() {
+    // Android calls the most recently added listener first.
+    const [, listener] = addListener.mock.lastCall!;
+    act(() => void listener({ type: "hardwareBackPress", timeStamp: 0 }));
+  }
 
-  expect(readRows()).toEqual(["# Market", "Milk"]);
+  test("closes the sheet and stays on the list", async () => {
+    await openEditor();
+
+    pressBackButton();
+
+    expect(readRows()).toEqual(["# Market", "Milk"]);
+  });
+
+  test("asks before discarding a draft", async () => {
+    await openEditor();
+    fillField("Note", "Oat");
+
+    pressBackButton();
+
+    expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+  });
+
+  test("returns from that question to the draft", async () => {
+    await openEditor();
+    fillField("Note", "Oat");
+    await pressButton("Close");
+
+    pressBackButton();
+
+    expect(screen.getByRole("button", { name: "Save" })).toBeOnTheScreen();
+  });
 });

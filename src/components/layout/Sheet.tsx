@@ -64,7 +64,8 @@ export function Sheet({
     if (hasUnsavedChanges) setIsConfirmingDiscard(true);
     else onClose();
   }
-  useBackInterception(requestClose);
+  const cancelDiscard = (): void => setIsConfirmingDiscard(false);
+  useBackInterception(isConfirmingDiscard ? cancelDiscard : requestClose);
 
   const topMargin = title === undefined ? MIN_SCRIM_HEIGHT : spacing.sm;
   const maxHeight = windowHeight - insets.top - topMargin;
@@ -124,10 +125,7 @@ export function Sheet({
             </SheetScrollView>
             <View style={[styles.footer, { paddingBottom }]}>
               {isConfirmingDiscard ? (
-                <DiscardPrompt
-                  onCancel={() => setIsConfirmingDiscard(false)}
-                  onDiscard={onClose}
-                />
+                <DiscardPrompt onCancel={cancelDiscard} onDiscard={onClose} />
               ) : (
                 <ButtonRow>{actions}</ButtonRow>
               )}

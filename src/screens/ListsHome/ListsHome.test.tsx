@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { listChanged } from "@state/lists/listsSlice";
 import {
@@ -87,6 +88,16 @@ test("cancelling the confirmation keeps the list", async () => {
   await pressButton("Cancel");
 
   expect(screen.getByRole("button", { name: "Weekly" })).toBeOnTheScreen();
+});
+
+test("a screen reader hears the confirmation", async () => {
+  await renderApp({ lists: [WEEKLY] });
+
+  await performAccessibilityAction("Weekly", "Delete");
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    "Delete Weekly? Its 3 items will be deleted too. This can't be undone.",
+  );
 });
 
 test("five chips show the most recently opened lists first", async () => {
