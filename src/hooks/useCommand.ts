@@ -2,10 +2,10 @@ import { useEffect, useRef, useState } from "react";
 
 import type { Result } from "@domain/result";
 
-export type CommandState = {
+type CommandState = {
   isRunning: boolean;
   error: string | undefined;
-  clearError: () => void;
+  setError: (message: string | undefined) => void;
   /** Does nothing while another command runs. `onSuccess` is skipped once the component has unmounted. */
   runCommand: <Value>(
     command: () => Promise<Result<Value>>,
@@ -36,10 +36,5 @@ export function useCommand(): CommandState {
     else if (isMountedRef.current) onSuccess?.(result.value);
   };
 
-  return {
-    isRunning,
-    error,
-    clearError: () => setError(undefined),
-    runCommand,
-  };
+  return { isRunning, error, setError, runCommand };
 }

@@ -1,9 +1,10 @@
-import { type ComponentProps, useState } from "react";
+import type { ComponentProps } from "react";
 import { Keyboard } from "react-native";
 
 import type { Result } from "@domain/result";
 import { parseDisplayName } from "@domain/text/parseText";
 import { useCommand } from "@hooks/useCommand";
+import { useDraft } from "@hooks/useDraft";
 import { useAppSelector } from "@state/hooks";
 import { selectProfile } from "@state/sharing/sharingSlice";
 
@@ -11,6 +12,7 @@ import type { DisplayNameField } from "./DisplayNameField";
 
 type DisplayNameForm = {
   fieldProps: ComponentProps<typeof DisplayNameField>;
+  hasChanges: boolean;
   isRunning: boolean;
   submitForm: (
     command: (displayName: string) => Promise<Result<void>>,
@@ -21,13 +23,16 @@ type DisplayNameForm = {
 /** Holds a display name, at first the user's current one, and the state of its submission. */
 export function useDisplayNameForm(): DisplayNameForm {
   const profile = useAppSelector(selectProfile);
-  const [displayName, setDisplayName] = useState(profile?.displayName ?? "");
-  const { isRunning, error, clearError, runCommand } = useCommand();
+  const { draft, hasChanges, updateDraft } = useDraft({
+    displayName: profile?.displayName ?? "",
+  });
+  const { displayName } = draft;
+  const { isRunning, error, setError, runCommand } = useCommand();
   const isNameValid = parseDisplayName(displayName).ok;
 
   function handleChange(text: string): void {
-    setDisplayName(text);
-    clearError();
+    updateDraft({ displayName: text });
+    setError(undefined);
   }
 
   return {
@@ -38,6 +43,7 @@ export function useDisplayNameForm(): DisplayNameForm {
       hasError: error !== undefined && !isNameValid,
       onChangeText: handleChange,
     },
+    hasChanges,
     isRunning,
     submitForm(command, onSuccess) {
       // On a small phone, the keyboard would cover the message of a failed request.

@@ -6,12 +6,14 @@ import { deliverRequest, dropRequest } from "@test/fakes/backend/backendClient";
 import { setOnline } from "@test/fakes/netInfo";
 import {
   fillField,
+  openUrl,
   pressButton,
   readRows,
   restartApp,
   submitField,
 } from "@test/renderApp";
 import {
+  queryButton,
   renderInvitee,
   renderJoinedList,
   runAndRender,
@@ -22,11 +24,6 @@ jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn() }));
 
 const PREVIEW_TEXT = "Alex invited you · 1 item";
 const JOINED_ROWS = ["# No store", "Milk"];
-
-function openUrl(url: string) {
-  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall!;
-  return runAndRender(() => listener({ url }));
-}
 
 describe("opening", () => {
   test("a link at cold start shows the preview", async () => {
@@ -68,6 +65,26 @@ describe("opening", () => {
       expect(screen.getByText(expectedText)).toBeOnTheScreen();
     },
   );
+
+  test("Paste link reports a clipboard that cannot be read", async () => {
+    await renderInvitee();
+    jest.mocked(getStringAsync).mockRejectedValue(new Error("Access denied"));
+
+    await pressButton("Join");
+    await pressButton("Paste link");
+
+    expect(screen.getByText(/^There's nothing to paste/)).toBeOnTheScreen();
+  });
+
+  test("closing a typed link asks first", async () => {
+    await renderInvitee();
+    await pressButton("Join");
+    fillField("Invitation link", "punnet.test/i/0123");
+
+    await pressButton("Close");
+
+    expect(queryButton("Discard")).toBeOnTheScreen();
+  });
 
   test("a truncated link says so", async () => {
     const { url } = await renderInvitee();
@@ -147,6 +164,16 @@ describe("joining", () => {
     await pressButton("Open list");
 
     expect(readRows()).toEqual(JOINED_ROWS);
+  });
+
+  test("closing a typed name asks first", async () => {
+    const { url } = await renderInvitee();
+    await openUrl(url);
+    fillField("Your name", "Sam");
+
+    await pressButton("Close");
+
+    expect(queryButton("Discard")).toBeOnTheScreen();
   });
 
   test("an iPhone that is signed out of iCloud is asked to sign in", async () => {

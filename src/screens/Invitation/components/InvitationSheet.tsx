@@ -22,6 +22,7 @@ export function InvitationSheet(props: InvitationOptions): ReactElement {
   return (
     <Sheet
       title="Invitation"
+      hasUnsavedChanges={content?.hasUnsavedChanges}
       onClose={props.onClose}
       actions={
         content ? (

@@ -47,6 +47,7 @@ export type InvitationOptions = {
 type InvitationContent = {
   messageProps: ComponentProps<typeof IconMessage>;
   fieldProps?: ComponentProps<typeof DisplayNameField>;
+  hasUnsavedChanges?: boolean;
   footnote?: string;
   buttonProps: ComponentProps<typeof Button>;
 };
@@ -67,7 +68,8 @@ export function useInvitationContent({
       preview.status === "open" &&
       selectIsMember(state, preview.invitation.listId),
   );
-  const { fieldProps, isRunning, submitForm } = useDisplayNameForm();
+  const { fieldProps, hasChanges, isRunning, submitForm } =
+    useDisplayNameForm();
 
   function getOpenContent(invitation: OpenInvitation): InvitationContent {
     const { listId, listName, ownerDisplayName, itemCount } = invitation;
@@ -105,6 +107,7 @@ export function useInvitationContent({
         message: `${ownerDisplayName} invited you · ${formatCount(itemCount, "item")}`,
       },
       fieldProps: { ...fieldProps, onSubmitEditing: joinList },
+      hasUnsavedChanges: hasChanges,
       footnote:
         isSignedOut && accountStatus === "signedIn"
           ? SIGN_IN_FOOTNOTE

@@ -11,6 +11,7 @@ import { parseInvitationCode } from "@domain/sharing/parseInvitationCode";
 export function JoinSheet({ onClose }: { onClose: () => void }): ReactElement {
   const navigation = useNavigation();
   const [linkText, setLinkText] = useState("");
+  const [pastedText, setPastedText] = useState("");
   const [error, setError] = useState<string>();
 
   function handleChange(text: string): void {
@@ -29,18 +30,20 @@ export function JoinSheet({ onClose }: { onClose: () => void }): ReactElement {
   }
 
   async function pasteLink(): Promise<void> {
-    const text = await readClipboard();
+    const text = await readClipboard().catch(() => "");
     if (text === "") {
       setError("There's nothing to paste. Copy the link first.");
       return;
     }
     setLinkText(text);
+    setPastedText(text);
     openInvitation(text);
   }
 
   return (
     <Sheet
       title="Join a shared list"
+      hasUnsavedChanges={linkText !== "" && linkText !== pastedText}
       onClose={onClose}
       actions={
         linkText === "" || error !== undefined ? (

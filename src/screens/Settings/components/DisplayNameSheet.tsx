@@ -5,8 +5,6 @@ import { Sheet } from "@components/layout/Sheet";
 import { DisplayNameField } from "@components/sharing/DisplayNameField";
 import { useDisplayNameForm } from "@components/sharing/useDisplayNameForm";
 import { useSharing } from "@contexts/SharingProvider";
-import { useAppSelector } from "@state/hooks";
-import { selectProfile } from "@state/sharing/sharingSlice";
 
 export function DisplayNameSheet({
   onClose,
@@ -14,13 +12,13 @@ export function DisplayNameSheet({
   onClose: () => void;
 }): ReactElement {
   const sharing = useSharing();
-  const profile = useAppSelector(selectProfile);
-  const { fieldProps, isRunning, submitForm } = useDisplayNameForm();
+  const { fieldProps, hasChanges, isRunning, submitForm } =
+    useDisplayNameForm();
   const saveName = (): void => submitForm(sharing.changeDisplayName, onClose);
   return (
     <Sheet
       title="Sharing name"
-      hasUnsavedChanges={fieldProps.value !== profile?.displayName}
+      hasUnsavedChanges={hasChanges}
       onClose={onClose}
       actions={
         <Button label="Save" isWide isBusy={isRunning} onPress={saveName} />

@@ -24,19 +24,20 @@ export function InvitationControls({
 }: InvitationControlsProps): ReactElement {
   const sharing = useSharing();
   const { platformDialogs } = useServices();
-  const { isRunning, error, runCommand } = useCommand();
+  const { isRunning, error, setError, runCommand } = useCommand();
   const [qrCodeUrl, setQrCodeUrl] = useState<string>();
 
   function createInvitation(onCreated: (url: string) => void): void {
     void runCommand(() => sharing.createInvitationUrl(header.id), onCreated);
   }
 
-  function sendInvitation(): void {
-    createInvitation((url) =>
-      platformDialogs.shareText(
-        `Join my list “${header.name}” on Punnet: ${url}`,
-      ),
-    );
+  async function shareUrl(url: string): Promise<void> {
+    const text = `Join my list “${header.name}” on Punnet: ${url}`;
+    try {
+      await platformDialogs.shareText(text);
+    } catch {
+      setError("Couldn't send the invitation. Try again.");
+    }
   }
 
   function toggleQrCode(): void {
@@ -54,7 +55,7 @@ export function InvitationControls({
             isWide
             isBusy={isRunning}
             disabled={disabled}
-            onPress={sendInvitation}
+            onPress={() => createInvitation(shareUrl)}
           />
           <IconButton
             icon={qrCodeUrl ? "chevron-up" : "qrcode"}

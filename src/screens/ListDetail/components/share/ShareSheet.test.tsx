@@ -5,7 +5,12 @@ import { isAccessRevoked } from "@domain/sharing/membership";
 import { setAppState } from "@test/fakes/appState";
 import { delayReply, dropRequest } from "@test/fakes/backend/backendClient";
 import { setOnline } from "@test/fakes/netInfo";
-import { advanceTime, pressButton, submitField } from "@test/renderApp";
+import {
+  advanceTime,
+  fillField,
+  pressButton,
+  submitField,
+} from "@test/renderApp";
 import {
   queryButton,
   renderJoinedList,
@@ -69,6 +74,15 @@ describe("before sharing", () => {
     expect(screen.getByText(UNREACHABLE_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByLabelText("Your name")).toHaveDisplayValue("Alex");
   });
+
+  test("closing a typed name asks first", async () => {
+    await renderShareSheet();
+    fillField("Your name", "Alex");
+
+    await pressButton("Close");
+
+    expect(queryButton("Discard")).toBeOnTheScreen();
+  });
 });
 
 describe("inviting", () => {
@@ -121,6 +135,19 @@ describe("inviting", () => {
     expect(screen.getByText(UNREACHABLE_MESSAGE)).toBeOnTheScreen();
   });
 
+  test("a share dialog that fails to open is reported", async () => {
+    const { services } = await renderSignedInSheet();
+    services.platformDialogs.shareText.mockRejectedValue(
+      new Error("No activity"),
+    );
+
+    await pressButton("Send invitation");
+
+    expect(
+      screen.getByText("Couldn't send the invitation. Try again."),
+    ).toBeOnTheScreen();
+  });
+
   test("it is disabled offline, with the reason", async () => {
     await renderSignedInSheet();
 
@@ -162,6 +189,16 @@ describe("the owner", () => {
     await pressButton("Stop sharing");
 
     expect(screen.getByText(UNREACHABLE_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test("is not offered Cancel once the request is on its way", async () => {
+    const { network } = await renderOwnerSheet();
+    await pressButton("Stop sharing");
+    network.transport = delayReply;
+
+    await pressButton("Stop sharing");
+
+    expect(queryButton("Cancel")).toBeDisabled();
   });
 });
 

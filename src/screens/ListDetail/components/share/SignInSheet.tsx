@@ -18,11 +18,13 @@ export function SignInSheet({
 }: SignInSheetProps): ReactElement {
   const sharing = useSharing();
   const isOnline = useAppSelector(selectIsOnline);
-  const { fieldProps, isRunning, submitForm } = useDisplayNameForm();
+  const { fieldProps, hasChanges, isRunning, submitForm } =
+    useDisplayNameForm();
   const handleSubmit = (): void => submitForm(sharing.signInWithApple);
   return (
     <Sheet
       title={title}
+      hasUnsavedChanges={hasChanges}
       onClose={onClose}
       actions={
         <Button
