@@ -1,6 +1,9 @@
 import { parse, useLinkingURL } from "expo-linking";
 import { type ReactElement, useEffect, useState } from "react";
 import { DevSettings, Platform } from "react-native";
+import { Provider as ReduxProvider } from "react-redux";
+
+import { AppearanceProvider } from "@contexts/AppearanceProvider";
 
 import { App } from "../src/App";
 import type { Runtime } from "../src/runtime";
@@ -40,11 +43,15 @@ export function DevApp({ runtime, services }: DevAppProps): ReactElement {
     <>
       <App runtime={runtime} />
       {isPanelOpen && (
-        <DevPanel
-          runtime={runtime}
-          services={services}
-          onClose={() => setIsPanelOpen(false)}
-        />
+        <ReduxProvider store={runtime.reduxStore}>
+          <AppearanceProvider>
+            <DevPanel
+              runtime={runtime}
+              services={services}
+              onClose={() => setIsPanelOpen(false)}
+            />
+          </AppearanceProvider>
+        </ReduxProvider>
       )}
     </>
   );

@@ -1,13 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { reloadAppAsync } from "expo";
 import type { ReactElement } from "react";
-import { Modal, ScrollView, StyleSheet } from "react-native";
+import { Modal, ScrollView } from "react-native";
 
 import { Button } from "@components/buttons/Button";
 import { MENU_ROW_INSET, MenuRow } from "@components/buttons/MenuRow";
 import { Card } from "@components/layout/Card";
 import { AppText } from "@components/typography/AppText";
-import { lightColors, spacing } from "@constants/theme";
+import { spacing } from "@constants/theme";
+import { createThemedStyles, useStyles } from "@hooks/useStyles";
 
 import type { Runtime } from "../../src/runtime";
 import type { DevServices } from "../createDevServices";
@@ -34,6 +35,8 @@ export function DevPanel({
   services,
   onClose,
 }: DevPanelProps): ReactElement {
+  const styles = useStyles(themedStyles);
+
   async function eraseData(): Promise<void> {
     runtime.stop();
     await AsyncStorage.clear();
@@ -108,7 +111,7 @@ export function DevPanel({
   );
 }
 
-const styles = StyleSheet.create({
-  panel: { backgroundColor: lightColors.background },
+const themedStyles = createThemedStyles((colors) => ({
+  panel: { backgroundColor: colors.background },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: 56 },
-});
+}));
