@@ -37,3 +37,13 @@ test("an amount leaves room for the longest word of a name", async ({
   );
   await expect(name).toHaveCSS("height", lineHeight);
 });
+
+test("a button that wraps onto its own line is centred", async ({ page }) => {
+  // Text at 200% leaves the buttons as little room as this width does.
+  await page.setViewportSize({ width: 220, height: 740 });
+  await page.goto("/?sample=1");
+
+  const { x, width } = (await getButton(page, "Join").boundingBox())!;
+
+  expect(x + width / 2).toBeCloseTo(110, 0);
+});

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
+import { useFontScale } from "@hooks/useFontScale";
+
 import {
   IllustratedMessage,
   type IllustratedMessageProps,
@@ -14,10 +16,11 @@ function getIllustrationSize(availableHeight: number): number {
   return Math.min(MAX_ILLUSTRATION_SIZE, Math.round(availableHeight * 0.36));
 }
 
-/** Centres an IllustratedMessage in the free space, scaling its illustration to fit. */
+/** Centres an IllustratedMessage in the free space, with a smaller illustration for a short space or large text. */
 export function EmptyState(
   props: Omit<IllustratedMessageProps, "illustrationSize">,
 ): ReactElement {
+  const fontScale = useFontScale();
   const [illustrationSize, setIllustrationSize] = useState(
     MAX_ILLUSTRATION_SIZE,
   );
@@ -26,7 +29,9 @@ export function EmptyState(
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       onLayout={({ nativeEvent }) =>
-        setIllustrationSize(getIllustrationSize(nativeEvent.layout.height))
+        setIllustrationSize(
+          getIllustrationSize(nativeEvent.layout.height / fontScale),
+        )
       }
     >
       <IllustratedMessage illustrationSize={illustrationSize} {...props} />

@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.card,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, textAlign: "center" },
 });
