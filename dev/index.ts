@@ -4,14 +4,10 @@ import { Platform } from "react-native";
 
 import { createRuntime } from "../src/runtime";
 import { installBrowserShims } from "./browser/installBrowserShims";
-import { installScanningShims } from "./browser/installScanningShims";
 import { createDevServices } from "./createDevServices";
 import { DevApp } from "./DevApp";
 
-if (Platform.OS === "web") {
-  installBrowserShims();
-  installScanningShims();
-}
+if (Platform.OS === "web") installBrowserShims();
 
 const services = createDevServices();
 const runtime = createRuntime(services);

@@ -1,3 +1,4 @@
+import NetInfo from "@react-native-community/netinfo";
 import { AccessibilityInfo, Appearance, TextInput } from "react-native";
 
 const MAX_TAP_DISTANCE = 10;
@@ -59,6 +60,14 @@ function resetSheetContainerScroll({ target }: Event): void {
     target.scrollTop = 0;
 }
 
+/** expo-camera's browser decoder loads its WebAssembly from a CDN by default. dev/public links to the installed copy. */
+async function configureBarcodeDecoder(): Promise<void> {
+  const { prepareZXingModule } = await import("barcode-detector");
+  prepareZXingModule({
+    overrides: { locateFile: (fileName: string) => `/${fileName}` },
+  });
+}
+
 /** Makes react-native-web behave like a phone where the app depends on the difference. */
 export function installBrowserShims(): void {
   document.addEventListener("mousedown", preserveInputFocus, { capture: true });
@@ -71,6 +80,11 @@ export function installBrowserShims(): void {
   document.addEventListener("scroll", resetSheetContainerScroll, {
     capture: true,
   });
+  // In Chromium, NetInfo listens only for changes of `navigator.connection`.
+  for (const eventName of ["online", "offline"])
+    window.addEventListener(eventName, () => void NetInfo.refresh());
+  void configureBarcodeDecoder();
+
   Object.assign(TextInput.State, {
     currentlyFocusedInput: TextInput.State.currentlyFocusedField.bind(
       TextInput.State,

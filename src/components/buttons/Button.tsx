@@ -27,7 +27,7 @@ type ButtonProps = {
   icon?: IconName;
   /** Takes the free width of its ButtonRow. */
   isWide?: boolean;
-  /** Shows a spinner in place of `icon`. */
+  /** Shows a spinner instead of `icon`. */
   isBusy?: boolean;
   disabled?: boolean;
 };

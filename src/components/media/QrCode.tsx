@@ -4,7 +4,7 @@ import { toQR } from "toqr";
 
 type QrCodeProps = { text: string; size: number; color: string };
 
-/** Draws only the dark modules: the parent provides the light ground and the quiet zone. */
+/** Draws only the dark modules: the parent provides the light background and the quiet zone. */
 export function QrCode({ text, size, color }: QrCodeProps): ReactElement {
   const modules = toQR(text);
   const rowLength = Math.sqrt(modules.length);

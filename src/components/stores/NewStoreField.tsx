@@ -14,7 +14,7 @@ type NewStoreFieldProps = {
   onClose?: () => void;
 };
 
-/** Takes the place of the store chips while the user names a new store. */
+/** Replaces the store chips while the user names a new store. */
 export function NewStoreField({
   selection,
   onClose,

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@components/buttons/Button";
 import { Chip } from "@components/buttons/Chip";
+import { ChipGroup } from "@components/layout/ChipGroup";
 import { Sheet } from "@components/layout/Sheet";
 import { Icon } from "@components/media/Icon";
 import { AppText } from "@components/typography/AppText";
@@ -58,12 +59,11 @@ export function AllergenSheet({
         can be missing or wrong, so always check the pack. Your choice stays on
         this phone.
       </AppText>
-      <View style={styles.chips}>{ALLERGENS.map(renderChip)}</View>
+      <ChipGroup>{ALLERGENS.map(renderChip)}</ChipGroup>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   caption: { paddingHorizontal: spacing.xs },
-  chips: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
 });

@@ -1,28 +1,27 @@
-import { useRoute } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { Button } from "@components/buttons/Button";
 import { IconMessage } from "@components/feedback/IconMessage";
 import { Sheet } from "@components/layout/Sheet";
-import type { RootScreenProps } from "@constants/navigation";
 import { useServices } from "@contexts/ServicesProvider";
 import { useSendAsText } from "@hooks/useSendAsText";
 import type { AccountStatus } from "@services/syncStore/SyncStore";
 
 type ICloudRequiredSheetProps = {
   title: string;
+  listId: string;
   accountStatus: Exclude<AccountStatus, "signedIn">;
   onClose: () => void;
 };
 
 export function ICloudRequiredSheet({
   title,
+  listId,
   accountStatus,
   onClose,
 }: ICloudRequiredSheetProps): ReactElement {
   const { platformDialogs } = useServices();
-  const { params } = useRoute<RootScreenProps<"ListDetail">["route"]>();
-  const sendAsText = useSendAsText(params.listId, onClose);
+  const sendAsText = useSendAsText(listId, onClose);
 
   if (accountStatus === "unsupported") {
     return (

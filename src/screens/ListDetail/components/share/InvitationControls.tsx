@@ -92,7 +92,7 @@ export function InvitationControls({
 
 const styles = StyleSheet.create({
   qrSection: { alignItems: "center", gap: spacing.sm },
-  // Scanners need dark modules on a light ground, in both themes.
+  // Scanners need dark modules on a light background, in both themes.
   quietZone: {
     padding: spacing.xl,
     borderRadius: radii.card,

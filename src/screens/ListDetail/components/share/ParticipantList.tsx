@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from "date-fns/constants";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -13,13 +14,12 @@ import { useAppSelector } from "@state/hooks";
 import { selectUserId } from "@state/sharing/sharingSlice";
 
 const ROW_PADDING = 14;
-const MINUTE_MS = 60_000;
 
 function describeMembership({ role, joinedAt }: Participant): string {
   if (role === "owner") return "Owner";
   const now = Date.now();
   // This also covers a phone whose clock is behind the server's.
-  if (now - joinedAt < MINUTE_MS) return "Joined just now";
+  if (now - joinedAt < millisecondsInMinute) return "Joined just now";
   return `Joined ${formatDistanceStrict(joinedAt, now)} ago`;
 }
 

@@ -30,6 +30,7 @@ export function ShareSheet({
     return (
       <ICloudRequiredSheet
         title={title}
+        listId={list.header.id}
         accountStatus={accountStatus}
         onClose={onClose}
       />
