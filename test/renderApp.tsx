@@ -15,7 +15,7 @@ export async function advanceTime(milliseconds: number) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
-export async function renderRuntime(runtime: Runtime) {
+async function renderRuntime(runtime: Runtime) {
   render(<App runtime={runtime} />);
   await advanceTime(0);
   return runtime;

@@ -21,6 +21,13 @@ export async function renderScanner(
   return { runtime, productFetcher };
 }
 
+/** The viewfinder shows its framing box and hint only once it has been measured. */
+export function emitScannerLayout() {
+  fireEvent(screen.getByTestId("scanner-body"), "layout", {
+    nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 500 } },
+  });
+}
+
 export function queryCamera() {
   return screen.queryByTestId("camera", { includeHiddenElements: true });
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import {
   advanceTime,
@@ -102,17 +102,14 @@ test.each([
   ["is kept when its list is reopened", "Weekly", "oat mi"],
   ["does not appear in another list", "Party", ""],
 ])("a draft %s", async (_, listName, expectedText) => {
-  // A list has a row and a recent-list chip.
-  const openList = (name: string) =>
-    fireEvent.press(screen.getAllByRole("button", { name })[0]!);
   await renderApp({ lists: [{ name: "Weekly" }, { name: "Party" }] });
-  openList("Weekly");
+  await pressButton("Recent list Weekly");
   fillField(FIELD, "oat mi");
   await pressButton("Back");
 
-  openList(listName);
+  await pressButton(`Recent list ${listName}`);
 
-  expect(await screen.findByLabelText(FIELD)).toHaveProp("value", expectedText);
+  expect(screen.getByLabelText(FIELD)).toHaveProp("value", expectedText);
 });
 
 describe("store chips", () => {

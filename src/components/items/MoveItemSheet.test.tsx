@@ -30,15 +30,13 @@ async function renderMoveSheet(partyItems: SampleItem[] = []) {
   return runtime;
 }
 
-test("a move to a store keeps the note, the quantity and history", async () => {
+test("a move to a store keeps the note and the quantity", async () => {
   const runtime = await renderMoveSheet();
-  const { history } = runtime.reduxStore.getState();
 
   await pressRadio("Bakery");
 
   expect(readRows()).toEqual(["# Bakery", "Milk"]);
   expect(getItems(runtime)).toMatchObject([{ quantity: 2, note: "Oat" }]);
-  expect(runtime.reduxStore.getState().history).toBe(history);
 });
 
 test("an item moves to a new store", async () => {
@@ -50,16 +48,26 @@ test("an item moves to a new store", async () => {
   expect(readRows()).toEqual(["# Deli", "Milk"]);
 });
 
-test("a move to a list keeps the item's details and history", async () => {
+test("a move to a list keeps the item's details", async () => {
   const runtime = await renderMoveSheet();
   const expectedDrafts = getItems(runtime).map(createItemDraft);
-  const { history } = runtime.reduxStore.getState();
 
   await pressButton("Party");
 
   expect(getItems(runtime)).toEqual([]);
   expect(getItems(runtime, "Party")).toMatchObject(expectedDrafts);
-  expect(runtime.reduxStore.getState().history).toBe(history);
+});
+
+test.each([
+  ["store", () => pressRadio("Bakery")],
+  ["list", () => pressButton("Party")],
+])("a move to a %s leaves history unchanged", async (_, moveItem) => {
+  const { reduxStore } = await renderMoveSheet();
+  const { history } = reduxStore.getState();
+
+  await moveItem();
+
+  expect(reduxStore.getState().history).toBe(history);
 });
 
 test("a merge on the other list keeps both notes", async () => {

@@ -50,21 +50,30 @@ describe("opening", () => {
   });
 
   test.each([
-    [(url: string) => `Join me: ${url}!`, PREVIEW_TEXT],
-    [() => "See you at six", "That isn't a Punnet invitation link."],
-    [() => "", "There's nothing to paste. Copy the link first."],
-  ])(
-    "Paste link reads clipboard %#",
-    async (getClipboardText, expectedText) => {
-      const { url } = await renderInvitee();
-      jest.mocked(getStringAsync).mockResolvedValue(getClipboardText(url));
+    [
+      "the invitation in a message",
+      (url: string) => `Join me: ${url}!`,
+      PREVIEW_TEXT,
+    ],
+    [
+      "an error for other text",
+      () => "See you at six",
+      "That isn't a Punnet invitation link.",
+    ],
+    [
+      "an error for an empty clipboard",
+      () => "",
+      "There's nothing to paste. Copy the link first.",
+    ],
+  ])("Paste link shows %s", async (_, getClipboardText, expectedText) => {
+    const { url } = await renderInvitee();
+    jest.mocked(getStringAsync).mockResolvedValue(getClipboardText(url));
 
-      await pressButton("Join");
-      await pressButton("Paste link");
+    await pressButton("Join");
+    await pressButton("Paste link");
 
-      expect(screen.getByText(expectedText)).toBeOnTheScreen();
-    },
-  );
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
 
   test("Paste link reports a clipboard that cannot be read", async () => {
     await renderInvitee();

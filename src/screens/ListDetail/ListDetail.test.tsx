@@ -17,10 +17,15 @@ import { getItems, getList } from "@test/startRuntime";
 
 const ITEMS = [{ name: "Milk" }, { name: "Tea" }, { name: "Jam" }];
 
-test("an empty list invites the first item and focuses the add bar", async () => {
+test("an empty list invites the first item", async () => {
   await renderOpenList();
 
   expect(screen.getByText("Add your first item")).toBeOnTheScreen();
+});
+
+test("an empty list focuses the add bar", async () => {
+  await renderOpenList();
+
   expect(screen.getByLabelText("Add an item")).toHaveProp("autoFocus", true);
 });
 

@@ -18,7 +18,7 @@ async function renderProductDetail(barcode: string) {
   await pressButton("Product info");
 }
 
-test("the table has eight rows, with levels and a dash for a missing value", async () => {
+test("the table has eight rows, with their levels", async () => {
   await renderProductDetail(BARCODES.granola);
 
   const rows = screen.getAllByLabelText(/, (\d|not listed)/);
@@ -33,7 +33,14 @@ test("the table has eight rows, with levels and a dash for a missing value", asy
     "Protein, 12 g",
     "Salt, 0.03 g, Low",
   ]);
-  expect(rows[5]).toHaveTextContent("Fibre–");
+});
+
+test("a missing value shows a dash", async () => {
+  await renderProductDetail(BARCODES.granola);
+
+  expect(screen.getByLabelText("Fibre, not listed")).toHaveTextContent(
+    "Fibre–",
+  );
 });
 
 test("allergens are bold", async () => {
@@ -50,12 +57,18 @@ test("a drink with only prepared values says so", async () => {
   expect(screen.getByText("per 100 ml, as prepared")).toBeOnTheScreen();
 });
 
-test("the attribution names the licences and opens the product's page", async () => {
+test("the attribution names the source and its licences", async () => {
   await renderProductDetail(BARCODES.nutella);
 
-  fireEvent.press(
-    screen.getByRole("link", { name: /Open Food Facts.*ODbL.*CC\sBY-SA/ }),
+  expect(screen.getByRole("link")).toHaveTextContent(
+    /Open Food Facts.*ODbL.*CC\sBY-SA/,
   );
+});
+
+test("the attribution opens the product's page", async () => {
+  await renderProductDetail(BARCODES.nutella);
+
+  fireEvent.press(screen.getByRole("link"));
 
   expect(openURL).toHaveBeenCalledWith(
     "https://world.openfoodfacts.org/product/3017620422003",

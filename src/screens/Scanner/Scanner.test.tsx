@@ -14,6 +14,7 @@ import {
 } from "@test/renderApp";
 import {
   emitCameraRead,
+  emitScannerLayout,
   queryCamera,
   renderScanner,
   scanAndAdd,
@@ -68,7 +69,7 @@ describe("reading", () => {
     expect(queryAddButton()).toBeNull();
   });
 
-  test("products are added in a row at one tap each, and Done counts them", async () => {
+  test("Done counts the products that were added in a row", async () => {
     await renderScanner();
 
     await scanAndAdd(BARCODES.nutella);
@@ -96,10 +97,7 @@ describe("reading", () => {
 
   test("a read with a wrong check digit shows Invalid barcode", async () => {
     await renderScanner();
-    const layout = { x: 0, y: 0, width: 390, height: 500 };
-    fireEvent(screen.getByTestId("scanner-body"), "layout", {
-      nativeEvent: { layout },
-    });
+    emitScannerLayout();
 
     await scanBarcode("3017620422004");
 

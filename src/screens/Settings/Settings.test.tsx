@@ -15,19 +15,38 @@ import { renderSettings } from "@test/renderSettings";
 import { queryButton, renderOwnerSheet } from "@test/sharing/renderSharedList";
 import { getList } from "@test/startRuntime";
 
-test("choosing a widget list shows it in the row and on the widgets", async () => {
-  const { widgetPublisher } = await renderSettings({
-    lists: [{ name: "Weekly" }, { name: "Party" }],
+describe("with two lists, the widget setting", () => {
+  async function renderWidgetSheet() {
+    const setup = await renderSettings({
+      lists: [{ name: "Weekly" }, { name: "Party" }],
+    });
+    await pressButton("Widget list");
+    return setup;
+  }
+
+  test("starts on the first list", async () => {
+    await renderWidgetSheet();
+
+    expect(screen.getByRole("radio", { name: "Weekly" })).toBeChecked();
   });
 
-  await pressButton("Widget list");
-  expect(screen.getByRole("radio", { name: "Weekly" })).toBeChecked();
-  await pressRadio("Party");
+  test("shows the chosen list in its row", async () => {
+    await renderWidgetSheet();
 
-  expect(queryButton("Widget list")).toHaveAccessibilityValue({
-    text: "Party",
+    await pressRadio("Party");
+
+    expect(queryButton("Widget list")).toHaveAccessibilityValue({
+      text: "Party",
+    });
   });
-  expect(widgetPublisher.getSnapshot()?.listName).toBe("Party");
+
+  test("publishes the chosen list to the widgets", async () => {
+    const { widgetPublisher } = await renderWidgetSheet();
+
+    await pressRadio("Party");
+
+    expect(widgetPublisher.getSnapshot()?.listName).toBe("Party");
+  });
 });
 
 test("without lists, the widget sheet says to create one", async () => {
@@ -48,17 +67,24 @@ test("a phone without widgets has no widget setting", async () => {
   expect(queryButton("Widget list")).toBeNull();
 });
 
-test("Dark applies to the text and the status bar, and survives a restart", async () => {
+test("Dark survives a restart", async () => {
   const { runtime } = await renderSettings();
-
   await pressRadio("Dark");
+
   await restartApp(runtime);
 
   expect(screen.getByText("Lists")).toHaveStyle({ color: darkColors.text });
+});
+
+test("Dark makes the status bar's text light", async () => {
+  await renderSettings();
+
+  await pressRadio("Dark");
+
   expect(screen.UNSAFE_getByType(StatusBar).props.style).toBe("light");
 });
 
-test("the appearance reaches native views, and Automatic returns them to the system's", async () => {
+test("each change of appearance reaches the native views", async () => {
   await renderSettings();
   const setColorScheme = jest.spyOn(Appearance, "setColorScheme");
 

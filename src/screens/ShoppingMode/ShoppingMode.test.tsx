@@ -43,6 +43,11 @@ test("a trip shows its store's items and those with no store", async () => {
   await renderTrip();
 
   expect(readRows()).toEqual(MARKET_ROWS);
+});
+
+test("a trip counts only its own open items", async () => {
+  await renderTrip();
+
   expect(screen.getByText("2 left · Weekly")).toBeOnTheScreen();
 });
 
@@ -144,15 +149,26 @@ describe("finishing", () => {
     expect(queryButton("List menu")).toBeOnTheScreen();
   });
 
-  test("moves what is left, which keeps its usual store", async () => {
-    const { reduxStore } = await renderTrip();
+  async function moveRemainingItemsToDeli() {
     await pressButton("Finish at Market");
-
     await pressRadio("Deli");
     await pressCheckbox("Move 2 items to Deli");
     await pressButton("Go to Deli");
+  }
+
+  test("moves what is left to the chosen store", async () => {
+    await renderTrip();
+
+    await moveRemainingItemsToDeli();
 
     expect(readRows()).toEqual(["Milk", "Foil"]);
+  });
+
+  test("keeps the usual store of an item that it moves", async () => {
+    const { reduxStore } = await renderTrip();
+
+    await moveRemainingItemsToDeli();
+
     expect(
       findHistoryEntry(reduxStore.getState().history, "Milk")?.lastStoreName,
     ).toBe("Market");

@@ -1,7 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
 import {
-  fillField,
   performAccessibilityAction,
   pressButton,
   pressRadio,
@@ -37,15 +36,22 @@ test("a new store starts with the first unused colour", async () => {
   expect(screen.getByRole("radio", { name: "Blue" })).toBeChecked();
 });
 
-test("a store can be recoloured and renamed to another case of its name", async () => {
+test("a store can be recoloured", async () => {
   await pressButton("Edit Market");
-
-  fillField("Store name", "MARKET");
   await pressRadio("Pink");
   await pressButton("Save");
 
-  await pressButton("Edit MARKET");
+  await pressButton("Edit Market");
+
   expect(screen.getByRole("radio", { name: "Pink" })).toBeChecked();
+});
+
+test("a store can be renamed to another case of its name", async () => {
+  await pressButton("Edit Market");
+
+  await submitField("Store name", "MARKET");
+
+  expect(screen.getByRole("button", { name: "Edit MARKET" })).toBeOnTheScreen();
 });
 
 test.each([

@@ -1,14 +1,19 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
 import { BARCODES, createProductReply } from "@dev/products/cannedReplies";
 import { setOnline } from "@test/fakes/netInfo";
 import { buildLinkedItem, DAY_MS } from "@test/products";
 import { advanceTime, fillField, pressButton } from "@test/renderApp";
-import { renderScanner, scanAndAdd, scanBarcode } from "@test/scanning";
+import {
+  emitScannerLayout,
+  renderScanner,
+  scanAndAdd,
+  scanBarcode,
+} from "@test/scanning";
 import { getItems } from "@test/startRuntime";
 
-test("a slow lookup does not block adding, and names the item when it ends", async () => {
+test("an item added during a slow lookup gets its name when the lookup ends", async () => {
   const { runtime, productFetcher } = await renderScanner();
   productFetcher.latencyMs = 5000;
   await scanBarcode(BARCODES.nutella);
@@ -114,12 +119,18 @@ test.each(["Cereal", ""])(
   },
 );
 
-test("a product that is already on the list says so, and merges into its row", async () => {
-  const { runtime } = await renderScanner([{ name: "nutella" }]);
+test("a product that is already on the list says so", async () => {
+  await renderScanner([{ name: "nutella" }]);
 
   await scanBarcode(BARCODES.nutella);
+
   expect(screen.getByText("Already on the list")).toBeOnTheScreen();
-  await pressButton("Add to list");
+});
+
+test("a product that is already on the list merges into its row", async () => {
+  const { runtime } = await renderScanner([{ name: "nutella" }]);
+
+  await scanAndAdd(BARCODES.nutella);
 
   expect(getItems(runtime)).toMatchObject([
     { quantity: 2, productId: BARCODES.nutella },
@@ -150,9 +161,7 @@ test("the preview is still open after Details and Back", async () => {
 
 test("a screen reader hears the next product, and not the scanner's hint", async () => {
   await renderScanner();
-  fireEvent(screen.getByTestId("scanner-body"), "layout", {
-    nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 500 } },
-  });
+  emitScannerLayout();
   await scanAndAdd(BARCODES.granola);
   const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
   announce.mockClear();

@@ -35,6 +35,16 @@ describe("before sharing", () => {
     expect(screen.getByText(/ask them to invite you back/)).toBeOnTheScreen();
   });
 
+  test("an Android phone sends the list as text", async () => {
+    const { services } = await renderShareSheet("android");
+
+    await pressButton("Send as text");
+
+    expect(services.platformDialogs.shareText).toHaveBeenCalledWith(
+      "🛒 Weekly\n\n• Milk",
+    );
+  });
+
   test("returning from Settings signed in to iCloud continues to the name", async () => {
     const { services } = await renderShareSheet("none");
     services.syncStore.getAccountStatus = async () => "signedIn";
@@ -53,16 +63,17 @@ describe("before sharing", () => {
     expect(network.requests).toEqual([]);
   });
 
-  test("submitting a valid name closes the keyboard", async () => {
+  test.each([
+    ["a valid name closes the keyboard", "Alex", 1],
+    ["a blank name leaves the keyboard open", " ", 0],
+  ])("submitting %s", async (_, name, expectedCallCount) => {
     const { network } = await renderShareSheet();
     network.transport = dropRequest;
     const dismissKeyboard = jest.spyOn(Keyboard, "dismiss").mockClear();
 
-    await submitField("Your name", " ");
-    expect(dismissKeyboard).not.toHaveBeenCalled();
+    await submitField("Your name", name);
 
-    await submitField("Your name", "Alex");
-    expect(dismissKeyboard).toHaveBeenCalled();
+    expect(dismissKeyboard).toHaveBeenCalledTimes(expectedCallCount);
   });
 
   test("a failed sign-in keeps the typed name", async () => {
@@ -114,7 +125,7 @@ describe("inviting", () => {
     expect(screen.queryByLabelText("Invitation QR code")).toBeNull();
   });
 
-  test("closing the sheet while it works opens no dialog later", async () => {
+  test("closing the sheet during the request opens no dialog later", async () => {
     const { services, network } = await renderSignedInSheet();
     network.nextTransports.set("shareList", delayReply);
     await pressButton("Send invitation");
@@ -126,7 +137,7 @@ describe("inviting", () => {
     expect(services.platformDialogs.shareText).not.toHaveBeenCalled();
   });
 
-  test("a failure is shown", async () => {
+  test("a failed request shows its error", async () => {
     const { network } = await renderSignedInSheet();
     network.transport = dropRequest;
 
@@ -148,7 +159,7 @@ describe("inviting", () => {
     ).toBeOnTheScreen();
   });
 
-  test("it is disabled offline, with the reason", async () => {
+  test("Send invitation is disabled offline, with the reason", async () => {
     await renderSignedInSheet();
 
     await runAndRender(() => setOnline(false));
@@ -191,7 +202,7 @@ describe("the owner", () => {
     expect(screen.getByText(UNREACHABLE_MESSAGE)).toBeOnTheScreen();
   });
 
-  test("is not offered Cancel once the request is on its way", async () => {
+  test("cannot cancel a request that has been sent", async () => {
     const { network } = await renderOwnerSheet();
     await pressButton("Stop sharing");
     network.transport = delayReply;
