@@ -3,6 +3,8 @@ import type { ComponentType, ReactElement } from "react";
 import type { Item } from "@domain/items/types";
 import type { Store } from "@domain/stores/types";
 import { formatCount } from "@domain/text/formatCount";
+import { useAppSelector } from "@state/hooks";
+import { selectItem } from "@state/lists/listSelectors";
 
 import { IllustratedMessage } from "../feedback/IllustratedMessage";
 import type { ItemRowProps } from "../items/ItemRow";
@@ -29,6 +31,10 @@ export function RowView({
   onShop,
   onDoneExpandedChange,
 }: RowViewProps): ReactElement {
+  // `row` is deferred. Reading its item from Redux shows a check-off in the first frame.
+  const currentItem = useAppSelector((state) =>
+    row.type === "item" ? selectItem(state, row.item) : undefined,
+  );
   switch (row.type) {
     case "storeHeader":
       return (
@@ -41,7 +47,7 @@ export function RowView({
     case "item":
       return (
         <ItemComponent
-          item={row.item}
+          item={currentItem ?? row.item}
           colorIndex={row.colorIndex}
           isFirst={row.isFirst}
           isLast={row.isLast}

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { Keyboard } from "react-native";
 import { LinearTransition } from "react-native-reanimated";
 
@@ -49,18 +49,26 @@ type ItemRows = CheckOff & {
   setIsDoneExpanded: (isExpanded: boolean) => void;
 };
 
-/** Returns the rows of `items`, which belong to list `listId`, and the props of their virtualised list. */
+/**
+ * Returns the rows of `items`, which belong to list `listId`, and the props of their virtualised list.
+ * The rows follow an edit in an interruptible render, so that the next tap or keystroke does not wait for them.
+ */
 export function useItemRows(listId: string, items: Item[]): ItemRows {
   const storeIndex = useAppSelector((state) => selectStoreIndex(state, listId));
   const isShared = useAppSelector(
     (state) => selectList(state, listId)?.isShared,
   );
   const [isDoneExpanded, setIsDoneExpanded] = useState(false);
-  const { toggleChecked, getShownCheckedAt } = useCheckOff();
+  const checkOff = useCheckOff();
+  const shownItems = useDeferredValue(items);
+  const getShownCheckedAt = useDeferredValue(checkOff.getShownCheckedAt);
   return {
-    rows: buildRows(items, storeIndex, { getShownCheckedAt, isDoneExpanded }),
+    rows: buildRows(shownItems, storeIndex, {
+      getShownCheckedAt,
+      isDoneExpanded,
+    }),
     listProps: isShared ? SHARED_LIST_PROPS : LIST_PROPS,
-    toggleChecked,
+    toggleChecked: checkOff.toggleChecked,
     getShownCheckedAt,
     setIsDoneExpanded,
   };

@@ -1,4 +1,10 @@
-import { type RefObject, useEffect, useEffectEvent, useRef } from "react";
+import {
+  type RefObject,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useRef,
+} from "react";
 import type { FlatList, FlatListProps } from "react-native";
 
 import type { Item } from "@domain/items/types";
@@ -11,7 +17,7 @@ const MAX_ATTEMPT_COUNT = 25;
 /** Scrolling to a row mounts every unmeasured row before it. */
 const MAX_UNMEASURED_ROW_COUNT = 100;
 
-export type RevealProps = Pick<
+type RevealProps = Pick<
   FlatListProps<Row>,
   "onScrollToIndexFailed" | "onTouchStart"
 > & { ref: RefObject<FlatList<Row> | null> };
@@ -26,6 +32,8 @@ export function useRevealItem(
 ): RevealProps {
   const listRef = useRef<FlatList<Row>>(null);
   const needsAttemptRef = useRef(false);
+  // `rows` is deferred, so this changes in the render that adds the item's row.
+  const shownItem = useDeferredValue(item);
 
   const scrollToItem = useEffectEvent((itemId: string) => {
     const index = rows.findIndex(
@@ -36,7 +44,7 @@ export function useRevealItem(
   });
 
   useEffect(() => {
-    if (!item) return undefined;
+    if (!shownItem) return undefined;
     let attemptCount = 0;
     needsAttemptRef.current = true;
     const interval = setInterval(() => {
@@ -46,10 +54,10 @@ export function useRevealItem(
       }
       attemptCount += 1;
       needsAttemptRef.current = false;
-      scrollToItem(item.id);
+      scrollToItem(shownItem.id);
     }, LAYOUT_DELAY_MS);
     return () => clearInterval(interval);
-  }, [item]);
+  }, [shownItem]);
 
   return {
     ref: listRef,
