@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
+import { shallowEqual } from "react-redux";
 
 import { Button } from "@components/buttons/Button";
 import { ButtonRow } from "@components/buttons/ButtonRow";
@@ -19,7 +20,7 @@ import { AppText } from "@components/typography/AppText";
 import type { RootScreenProps } from "@constants/navigation";
 import { spacing } from "@constants/theme";
 import type { ICloudPrompt } from "@domain/iCloud/types";
-import type { ShoppingList } from "@domain/lists/types";
+
 import { useAppSelector } from "@state/hooks";
 import { selectSortedLists } from "@state/lists/listSelectors";
 
@@ -32,7 +33,14 @@ type OpenSheet = { type: "create" | "join" | ICloudPrompt } | ListSheet;
 export function ListsHome({
   navigation,
 }: RootScreenProps<"ListsHome">): ReactElement {
-  const lists = useAppSelector(selectSortedLists);
+  // This screen stays mounted under an open list, whose edits must re-render only that list's row.
+  const listIds = useAppSelector(
+    (state) => selectSortedLists(state).map((list) => list.header.id),
+    shallowEqual,
+  );
+  const hasSharedList = useAppSelector((state) =>
+    selectSortedLists(state).some((list) => list.isShared),
+  );
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
 
   function openList(listId: string): void {
@@ -62,8 +70,8 @@ export function ListsHome({
 
   const openListCreator = (): void => setOpenSheet({ type: "create" });
   const openJoinSheet = (): void => setOpenSheet({ type: "join" });
-  const renderList = ({ item: list }: { item: ShoppingList }): ReactElement => (
-    <ListRow list={list} onOpen={openList} onOpenSheet={setOpenSheet} />
+  const renderList = ({ item: listId }: { item: string }): ReactElement => (
+    <ListRow listId={listId} onOpen={openList} onOpenSheet={setOpenSheet} />
   );
 
   return (
@@ -89,11 +97,11 @@ export function ListsHome({
         </AppText>
       </TopBar>
       <StorageBanner />
-      {lists.some((list) => list.isShared) && <SessionBanner />}
+      {hasSharedList && <SessionBanner />}
       <ICloudPromptBanner onOpen={(type) => setOpenSheet({ type })} />
-      {lists.length > 1 && <RecentListChips onOpen={openList} />}
+      {listIds.length > 1 && <RecentListChips onOpen={openList} />}
       <View style={styles.body}>
-        {lists.length === 0 ? (
+        {listIds.length === 0 ? (
           <EmptyState
             isFilled
             title="No lists yet"
@@ -108,17 +116,16 @@ export function ListsHome({
           </EmptyState>
         ) : (
           <FlatList
-            data={lists}
-            keyExtractor={(list) => list.header.id}
+            data={listIds}
+            keyExtractor={(listId) => listId}
             renderItem={renderList}
-            // This screen stays mounted under an open list. Without strictMode, each edit re-renders every row.
-            strictMode
+
             contentContainerStyle={styles.rows}
           />
         )}
         <ToastHost />
       </View>
-      {lists.length > 0 && (
+      {listIds.length > 0 && (
         <View style={styles.footer}>
           <ButtonRow>
             <Button label="Join" variant="tinted" onPress={openJoinSheet} />

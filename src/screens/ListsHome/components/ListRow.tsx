@@ -14,6 +14,8 @@ import { getListProgress } from "@domain/lists/list";
 import type { ShoppingList } from "@domain/lists/types";
 import { isAccessRevoked } from "@domain/sharing/membership";
 import { createThemedStyles, useStyles } from "@hooks/useStyles";
+import { useAppSelector } from "@state/hooks";
+import { selectList } from "@state/lists/listSelectors";
 
 export type ListSheet = {
   type: "edit" | "delete" | "leave";
@@ -21,17 +23,20 @@ export type ListSheet = {
 };
 
 type ListRowProps = {
-  list: ShoppingList;
+  listId: string;
   onOpen: (listId: string) => void;
   onOpenSheet: (sheet: ListSheet) => void;
 };
 
 export function ListRow({
-  list,
+  listId,
   onOpen,
   onOpenSheet,
-}: ListRowProps): ReactElement {
+}: ListRowProps): ReactElement | null {
   const styles = useStyles(themedStyles);
+  const list = useAppSelector((state) => selectList(state, listId));
+  if (!list) return null;
+
   const { openCount, totalCount, doneFraction } = getListProgress(list);
   const isRevoked = isAccessRevoked(list);
   const countText =
@@ -66,7 +71,7 @@ export function ListRow({
         accessibilityValue={{
           text: list.isShared ? `${caption}, shared` : caption,
         }}
-        onPress={() => onOpen(list.header.id)}
+        onPress={() => onOpen(listId)}
         style={styles.row}
         {...getAccessibilityActionProps(actions)}
       >
