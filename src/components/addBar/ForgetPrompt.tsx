@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
-import { PixelRatio, View } from "react-native";
+import { View } from "react-native";
 
 import { radii, spacing } from "@constants/theme";
 import { useAnnouncement } from "@hooks/useAnnouncement";
+import { useFontScale } from "@hooks/useFontScale";
 import { createThemedStyles, useStyles } from "@hooks/useStyles";
 import { forgetName } from "@state/history/historyThunks";
 import { useAppDispatch } from "@state/hooks";
@@ -21,6 +22,7 @@ export function ForgetPrompt({
   onClose,
 }: ForgetPromptProps): ReactElement {
   const styles = useStyles(themedStyles);
+  const fontScale = useFontScale();
   const dispatch = useAppDispatch();
   const question = `Forget “${name}”?`;
   useAnnouncement(question);
@@ -35,10 +37,7 @@ export function ForgetPrompt({
       <AppText
         variant="label"
         numberOfLines={2}
-        style={[
-          styles.question,
-          { flexBasis: MIN_QUESTION_WIDTH * PixelRatio.getFontScale() },
-        ]}
+        style={[styles.question, { flexBasis: MIN_QUESTION_WIDTH * fontScale }]}
       >
         {question}
       </AppText>

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
-import { PixelRatio, View } from "react-native";
+import { View } from "react-native";
 
 import { radii, spacing, typography } from "@constants/theme";
 import type { Item } from "@domain/items/types";
 import type { ProductDetails } from "@domain/products/types";
+import { useFontScale } from "@hooks/useFontScale";
 import { createThemedStyles, useStyles } from "@hooks/useStyles";
 
 import { ProductCaption } from "../products/ProductCaption";
@@ -27,7 +28,7 @@ export type ItemSummaryProps = {
 function getMinTextWidth(name: string, fontSize: number): number {
   const letterCount = Math.max(...name.split(" ").map((word) => word.length));
   const wordWidth = letterCount * fontSize * LETTER_WIDTH_RATIO;
-  return Math.max(MIN_TEXT_WIDTH, wordWidth) * PixelRatio.getFontScale();
+  return Math.max(MIN_TEXT_WIDTH, wordWidth);
 }
 
 /** An item's picture, name, product, note and amount, in one row. */
@@ -38,6 +39,7 @@ export function ItemSummary({
   isLarge,
 }: ItemSummaryProps): ReactElement {
   const styles = useStyles(themedStyles);
+  const fontScale = useFontScale();
   const nameFontSize = isLarge
     ? LARGE_NAME_FONT_SIZE
     : typography.body.fontSize;
@@ -54,7 +56,7 @@ export function ItemSummary({
         <View
           style={[
             styles.text,
-            { flexBasis: getMinTextWidth(item.name, nameFontSize) },
+            { flexBasis: getMinTextWidth(item.name, nameFontSize) * fontScale },
           ]}
         >
           <AppText
