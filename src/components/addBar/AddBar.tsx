@@ -3,19 +3,20 @@ import { type ReactElement, useDeferredValue, useRef, useState } from "react";
 import { Keyboard, type TextInput, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { radii, spacing } from "@constants/theme";
+import { spacing } from "@constants/theme";
 import type { Item } from "@domain/items/types";
 import { createThemedStyles, useStyles } from "@hooks/useStyles";
 
 import { IconButton } from "../buttons/IconButton";
 import { FieldError } from "../forms/FieldError";
-import { Scrim } from "../layout/Scrim";
+
 import { useStoreSelection } from "../stores/useStoreSelection";
 import { AddField } from "./AddField";
 import { BuyAgainStrip } from "./BuyAgainStrip";
 import { ForgetPrompt } from "./ForgetPrompt";
 import { StoreStrip } from "./StoreStrip";
 import { SuggestionList } from "./SuggestionList";
+import { SuggestionOverlay } from "./SuggestionOverlay";
 import { useAddForm } from "./useAddForm";
 
 const BAR_SPACING = 10;
@@ -41,14 +42,15 @@ export function AddBar({
   const storeSelection = useStoreSelection(listId, initialStoreId);
   const form = useAddForm(listId, storeSelection, onItemAdded);
   const [isFocused, setIsFocused] = useState(false);
+  const [barHeight, setBarHeight] = useState(0);
 
   const { text, error, nameToForget } = form;
   const hasText = text.trim() !== "";
   const showsStores = isFocused || storeSelection.newStoreName !== null;
-  // The field and the list update first, then the suggestions and chips in an interruptible render.
+  // The field updates first, then the suggestions in an interruptible render.
   const query = useDeferredValue(text);
-  const hasQuery = query.trim() !== "";
-  const showsSuggestions = isFocused && hasQuery && error === undefined;
+  const showsSuggestions =
+    isFocused && hasText && query.trim() !== "" && error === undefined;
 
   function openScanner(): void {
     Keyboard.dismiss();
@@ -65,24 +67,16 @@ export function AddBar({
   };
   return (
     <>
-      {showsSuggestions && (
-        <Scrim opacity={0.5} onPress={() => Keyboard.dismiss()} />
-      )}
-      {isFocused && !hasQuery && (
+      {isFocused && (
         <BuyAgainStrip
           listId={listId}
+          isHidden={showsSuggestions}
           onAdd={form.submitUsualItem}
           onForget={form.setNameToForget}
         />
       )}
-      <View
-        style={[
-          styles.bar,
-          safeAreaFill,
-          showsSuggestions && styles.expandedBar,
-        ]}
-      >
-        {showsSuggestions && (
+      {showsSuggestions && (
+        <SuggestionOverlay barHeight={barHeight}>
           <SuggestionList
             query={query}
             stores={storeSelection.stores}
@@ -91,7 +85,16 @@ export function AddBar({
             onForget={form.setNameToForget}
             onAddTypedText={form.submitTypedText}
           />
-        )}
+        </SuggestionOverlay>
+      )}
+      <View
+        onLayout={(event) => setBarHeight(event.nativeEvent.layout.height)}
+        style={[
+          styles.bar,
+          safeAreaFill,
+          showsSuggestions && styles.borderlessBar,
+        ]}
+      >
         {nameToForget !== undefined && (
           <ForgetPrompt name={nameToForget} onClose={form.clearMessages} />
         )}
@@ -150,13 +153,7 @@ const themedStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  expandedBar: {
-    flexShrink: 1,
-    paddingTop: spacing.lg,
-    borderTopWidth: 0,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-  },
+  borderlessBar: { borderColor: colors.background },
   error: { paddingHorizontal: spacing.lg },
   inputRow: {
     flexDirection: "row",

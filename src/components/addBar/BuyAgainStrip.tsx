@@ -9,20 +9,22 @@ import { Touchable } from "../buttons/Touchable";
 import { ChipStrip } from "../layout/ChipStrip";
 import { AppText } from "../typography/AppText";
 import { BuyAgainChip } from "./BuyAgainChip";
+import type { SuggestionControlProps } from "./useSuggestionControl";
 import { useUsualItems } from "./useUsualItems";
 
 const MAX_CHIP_COUNT = 12;
 /** With less height above the keyboard, a header line would leave no room for a row of the list. */
 const MIN_HEIGHT_FOR_HEADER = 460;
 
-type BuyAgainStripProps = {
+type BuyAgainStripProps = Pick<SuggestionControlProps, "onAdd" | "onForget"> & {
   listId: string;
-  onAdd: (name: string) => void;
-  onForget: (name: string) => void;
+  /** A hidden strip keeps its space, so that the list above it is not resized. */
+  isHidden: boolean;
 };
 
 export function BuyAgainStrip({
   listId,
+  isHidden,
   onAdd,
   onForget,
 }: BuyAgainStripProps): ReactElement | null {
@@ -46,7 +48,10 @@ export function BuyAgainStrip({
     </Touchable>
   );
   return (
-    <View style={styles.strip}>
+    <View
+      aria-hidden={isHidden}
+      style={[styles.strip, isHidden && styles.hidden]}
+    >
       {hasHeader && (
         <View style={styles.header}>
           <AppText variant="caption" weight="semibold" color="mutedText">
@@ -58,17 +63,14 @@ export function BuyAgainStrip({
       <View style={[styles.chipRow, !hasHeader && styles.compactChipRow]}>
         <View style={styles.chips}>
           <ChipStrip>
-            {usualItems.map((usualItem) => {
-              const { name } = usualItem.suggestion;
-              return (
-                <BuyAgainChip
-                  key={name}
-                  {...usualItem}
-                  onAdd={() => onAdd(name)}
-                  onForget={() => onForget(name)}
-                />
-              );
-            })}
+            {usualItems.map((usualItem) => (
+              <BuyAgainChip
+                key={usualItem.suggestion.name}
+                {...usualItem}
+                onAdd={onAdd}
+                onForget={onForget}
+              />
+            ))}
           </ChipStrip>
         </View>
         {!hasHeader && seeAllLink}
@@ -85,6 +87,7 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     paddingBottom: 10,
   },
+  hidden: { opacity: 0 },
   header: {
     flexDirection: "row",
     alignItems: "center",

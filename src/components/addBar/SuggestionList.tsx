@@ -58,8 +58,8 @@ export function SuggestionList({
             store={
               findStoreByName(stores, suggestion.storeName) ?? selectedStore
             }
-            onAdd={() => onChoose(suggestion)}
-            onForget={() => onForget(suggestion.name)}
+            onAdd={onChoose}
+            onForget={onForget}
           />
         ))}
         <Touchable

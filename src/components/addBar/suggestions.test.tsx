@@ -119,6 +119,18 @@ describe("Buy again chips", () => {
     ]);
   });
 
+  test("a typed item's chip keeps its position", async () => {
+    await renderChips();
+
+    fillField(FIELD, "potatoes");
+    await pressButton("Add item");
+
+    expect(readSuggestionLabels()).toEqual([
+      EGGS_LABEL,
+      "Potatoes, on the list",
+    ]);
+  });
+
   test("a double tap adds the item once", async () => {
     const runtime = await renderChips();
 

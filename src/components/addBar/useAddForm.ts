@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { AccessibilityInfo } from "react-native";
 
+import type { Suggestion } from "@domain/history/buildSuggestions";
 import type { Item } from "@domain/items/types";
 import {
   parseTypedItem,
@@ -33,7 +34,7 @@ type AddForm = {
   /** Adds the name and the amount that the text holds. */
   submitParsedText: () => void;
   submitItem: (item: TypedItem) => void;
-  submitUsualItem: (name: string) => void;
+  submitUsualItem: (suggestion: Suggestion) => void;
 };
 
 type ThunkFactory<Value> = (
@@ -86,7 +87,7 @@ export function useAddForm(
     else setError(typedItem.message);
   }
 
-  function submitUsualItem(name: string): void {
+  function submitUsualItem({ name }: Suggestion): void {
     const [item] =
       dispatchAddition((storeId) => addUsualItems(listId, [name], storeId)) ??
       [];

@@ -11,13 +11,13 @@ export type SuggestionControlProps = {
   store?: Store;
   /** Whether the item was added after the control appeared. */
   isAdded?: boolean;
-  onAdd: () => void;
-  onForget: () => void;
+  onAdd: (suggestion: Suggestion) => void;
+  onForget: (name: string) => void;
 };
 
 /** The label and the gestures of a row or chip that adds `suggestion`. */
 export function useSuggestionControl({
-  suggestion: { name, amount, isRemembered },
+  suggestion,
   store,
   isAdded,
   onAdd,
@@ -26,20 +26,22 @@ export function useSuggestionControl({
   amountText: string;
   touchableProps: TouchableProps;
 } {
+  const { name, amount, isRemembered } = suggestion;
   const decimalSeparator = useDecimalSeparator();
   const amountText = amount ? formatAmount(amount, decimalSeparator) : "";
   const addLabel = [`Add ${name}`, amountText, store?.name]
     .filter(Boolean)
     .join(", ");
+  const forgetAction = { label: "Forget", onPress: () => onForget(name) };
   const forgetProps = {
-    onLongPress: onForget,
-    ...getAccessibilityActionProps([{ label: "Forget", onPress: onForget }]),
+    onLongPress: forgetAction.onPress,
+    ...getAccessibilityActionProps([forgetAction]),
   };
   return {
     amountText,
     touchableProps: {
       "aria-label": isAdded ? `${name}, on the list` : addLabel,
-      onPress: onAdd,
+      onPress: () => onAdd(suggestion),
       ...(isRemembered && forgetProps),
     },
   };

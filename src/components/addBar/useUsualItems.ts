@@ -1,3 +1,4 @@
+import { weakMapMemoize } from "@reduxjs/toolkit";
 import { useState } from "react";
 
 import {
@@ -22,6 +23,9 @@ export type UsualItem = {
   isAdded: boolean;
 };
 
+/** Memoised, so that an addition re-renders only the control of its own entry. */
+const getEntrySuggestion = weakMapMemoize(createEntrySuggestion);
+
 /**
  * Returns the most used items that were not open on `listId` when the component mounted.
  * An item keeps its position once it is added, so that no control moves between taps.
@@ -39,7 +43,7 @@ export function useUsualItems(listId: string, maxCount: number): UsualItem[] {
   return names
     .flatMap((name) => entries.get(getNameKey(name)) ?? [])
     .map((entry) => ({
-      suggestion: createEntrySuggestion(entry),
+      suggestion: getEntrySuggestion(entry),
       store: findStoreByName(stores, entry.lastStoreName),
       isAdded: openNameKeys.has(entry.nameKey),
     }));

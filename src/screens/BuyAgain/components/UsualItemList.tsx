@@ -50,8 +50,8 @@ export function UsualItemList({
           isAdded={item.isAdded}
           isFirst={index === 0}
           isLast={index === section.data.length - 1}
-          onAdd={() => onAdd(item.suggestion.name)}
-          onForget={() => onForget(item.suggestion.name)}
+          onAdd={({ name }) => onAdd(name)}
+          onForget={onForget}
         />
       )}
       stickySectionHeadersEnabled={false}
