@@ -11,8 +11,11 @@ type StorageWriterOptions = {
 };
 
 export type StorageWriter = {
-  /** Saves `value` under `key`, or removes `key` when `value` is undefined. */
-  writeValue: (key: string, value: unknown) => void;
+  /**
+   * Saves `value` under `key`, or removes `key` when `value` is undefined.
+   * This write and every later one to `key` wait until `precedingKey` is saved.
+   */
+  writeValue: (key: string, value: unknown, precedingKey?: string) => void;
   /** Resolves once `key`, or every key when it is omitted, has no unsaved value. */
   waitUntilSaved: (key?: string) => Promise<void>;
   isReadOnly: (key: string) => boolean;
@@ -26,6 +29,8 @@ export function createStorageWriter({
 }: StorageWriterOptions): StorageWriter {
   const unsavedValues = new Map<string, unknown>();
   const activeWrites = new Map<string, Promise<void>>();
+  /** Resolves once the key's last write that waits for another key has started. */
+  const blockedWrites = new Map<string, Promise<void>>();
   const failedKeys = new Set<string>();
   let isStopped = false;
 
@@ -54,19 +59,47 @@ export function createStorageWriter({
     activeWrites.delete(key);
   }
 
+  function startWrite(key: string, value: unknown): void {
+    unsavedValues.set(key, value);
+    if (!activeWrites.has(key)) activeWrites.set(key, drainKey(key));
+  }
+
+  async function waitForKey(key: string): Promise<void> {
+    await blockedWrites.get(key);
+    await activeWrites.get(key);
+  }
+
+  function blockWrite(
+    key: string,
+    value: unknown,
+    precedingKey?: string,
+  ): void {
+    const write = Promise.all([
+      blockedWrites.get(key),
+      precedingKey && waitForKey(precedingKey),
+    ]).then(() => {
+      if (blockedWrites.get(key) === write) blockedWrites.delete(key);
+      startWrite(key, value);
+    });
+    blockedWrites.set(key, write);
+  }
+
   const isReadOnly = (key: string): boolean => readOnlyKeys.includes(key);
 
   return {
     isReadOnly,
-    writeValue(key, value) {
+    writeValue(key, value, precedingKey) {
       if (isReadOnly(key)) return;
-      unsavedValues.set(key, value);
-      if (!activeWrites.has(key)) activeWrites.set(key, drainKey(key));
+      if (blockedWrites.has(key) || (precedingKey && precedingKey !== key))
+        blockWrite(key, value, precedingKey);
+      else startWrite(key, value);
     },
     async waitUntilSaved(key) {
-      await (key === undefined
-        ? Promise.all(activeWrites.values())
-        : activeWrites.get(key));
+      const keys =
+        key === undefined
+          ? [...blockedWrites.keys(), ...activeWrites.keys()]
+          : [key];
+      await Promise.all(keys.map(waitForKey));
     },
     stopWriting() {
       isStopped = true;

@@ -1,4 +1,5 @@
 import { addItem } from "@state/items/addItemThunks";
+import { moveItemToList } from "@state/items/relocateItemThunks";
 import { selectSortedLists } from "@state/lists/listSelectors";
 import { deleteList } from "@state/lists/listThunks";
 import { listOpened } from "@state/settings/settingsSlice";
@@ -7,11 +8,14 @@ import { getListKey, HISTORY_KEY, STORES_KEY } from "@storage/keys";
 import { WRITE_RETRY_DELAY_MS } from "@storage/storageWriter";
 import { deviceStorage } from "@test/fakes/asyncStorage";
 import {
+  getItem,
   getItems,
   getList,
   restartRuntime,
   startRuntime,
 } from "@test/startRuntime";
+
+import type { Runtime } from "../runtime";
 
 async function setUpHousehold() {
   const runtime = await startRuntime({
@@ -99,6 +103,74 @@ test("a failed write is retried", async () => {
   await jest.advanceTimersByTimeAsync(WRITE_RETRY_DELAY_MS);
 
   expect(getItems(await restartRuntime(runtime))).toHaveLength(2);
+});
+
+describe("an item moved to a list that cannot be saved", () => {
+  async function moveMilkToParty() {
+    const { runtime, dispatch, listId } = await setUpHousehold();
+    const partyId = getList(runtime, "Party").header.id;
+    deviceStorage.unwritableKeys.add(getListKey(partyId));
+    dispatch(moveItemToList(getItem(runtime, "Milk"), partyId));
+    await jest.advanceTimersByTimeAsync(WRITE_RETRY_DELAY_MS);
+    return { runtime, dispatch, listId, partyId };
+  }
+
+  function readNamesByList({ reduxStore }: Runtime) {
+    return Object.fromEntries(
+      selectSortedLists(reduxStore.getState()).map(({ header, items }) => [
+        header.name,
+        Object.values(items.records).map((item) => item.name),
+      ]),
+    );
+  }
+
+  async function recoverStorage() {
+    deviceStorage.unwritableKeys.clear();
+    await jest.advanceTimersByTimeAsync(WRITE_RETRY_DELAY_MS);
+  }
+
+  test("is on its first list after a restart", async () => {
+    const { runtime } = await moveMilkToParty();
+
+    const restarted = await restartRuntime(runtime);
+
+    expect(readNamesByList(restarted)).toEqual({ Weekly: ["Milk"], Party: [] });
+  });
+
+  test("is not erased by a later edit of its first list", async () => {
+    const { runtime, dispatch, listId } = await moveMilkToParty();
+
+    dispatch(addItem(listId, { name: "Tea" }));
+    await jest.advanceTimersByTimeAsync(WRITE_RETRY_DELAY_MS);
+
+    const restarted = await restartRuntime(runtime);
+    expect(readNamesByList(restarted).Weekly).toContain("Milk");
+  });
+
+  test("moves once the retry succeeds", async () => {
+    const { runtime } = await moveMilkToParty();
+
+    await recoverStorage();
+
+    const restarted = await restartRuntime(runtime);
+    expect(readNamesByList(restarted)).toEqual({ Weekly: [], Party: ["Milk"] });
+  });
+
+  test("can move back while a move in each direction is unsaved", async () => {
+    const { runtime, dispatch, listId, partyId } = await moveMilkToParty();
+    dispatch(addItem(listId, { name: "Tea" }));
+    dispatch(moveItemToList(getItem(runtime, "Tea"), partyId));
+    await jest.advanceTimersByTimeAsync(0);
+    dispatch(moveItemToList(getItem(runtime, "Milk", "Party"), listId));
+
+    await recoverStorage();
+
+    const restarted = await restartRuntime(runtime);
+    expect(readNamesByList(restarted)).toEqual({
+      Weekly: ["Milk"],
+      Party: ["Tea"],
+    });
+  });
 });
 
 describe.each([

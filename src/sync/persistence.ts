@@ -37,24 +37,39 @@ function saveChangedProducts(
     writer.writeValue(REJECTED_BARCODES_KEY, current.rejectedBarcodes);
 }
 
+type ListSaver = (
+  previous: RootState["lists"],
+  current: RootState["lists"],
+) => void;
+
+/** Saves the lists that change in one tick in that order, so that a moved item is on its new list before it leaves the old one. */
+function createListSaver(writer: StorageWriter): ListSaver {
+  let precedingKey: string | undefined;
+  return (previous, current) => {
+    const listIds = Object.keys({
+      ...previous.records,
+      ...current.records,
+      ...current.tombstones,
+    });
+    for (const listId of listIds) {
+      const entry = findEntry(current, listId);
+      if (entry === findEntry(previous, listId)) continue;
+      const key = getListKey(listId);
+      writer.writeValue(key, entry, precedingKey);
+      precedingKey = key;
+    }
+    queueMicrotask(() => (precedingKey = undefined));
+  };
+}
+
 function saveChangedValues(
   writer: StorageWriter,
+  saveChangedLists: ListSaver,
   previous: RootState,
   current: RootState,
 ): void {
-  if (current.lists !== previous.lists) {
-    const { records, tombstones } = current.lists;
-    const listIds = Object.keys({
-      ...previous.lists.records,
-      ...records,
-      ...tombstones,
-    });
-    for (const listId of listIds) {
-      const entry = findEntry(current.lists, listId);
-      if (entry !== findEntry(previous.lists, listId))
-        writer.writeValue(getListKey(listId), entry);
-    }
-  }
+  if (current.lists !== previous.lists)
+    saveChangedLists(previous.lists, current.lists);
   if (current.stores !== previous.stores)
     writer.writeValue(STORES_KEY, current.stores);
   if (current.history !== previous.history)
@@ -81,10 +96,16 @@ export async function startPersistence(
       dispatch(writeFailureChanged(hasFailedWrite)),
   });
 
+  const saveChangedLists = createListSaver(writer);
   listeners.startListening({
     predicate: (action) => !storageLoaded.match(action),
     effect: (_, { getOriginalState, getState }) =>
-      saveChangedValues(writer, getOriginalState(), getState()),
+      saveChangedValues(
+        writer,
+        saveChangedLists,
+        getOriginalState(),
+        getState(),
+      ),
   });
   dispatch(storageLoaded(storedData));
   return writer;

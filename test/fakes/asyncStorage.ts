@@ -5,6 +5,7 @@ function createDeviceStorage() {
   return {
     values: new Map<string, string>(),
     unreadableKeys: new Set<string>(),
+    unwritableKeys: new Set<string>(),
     isFull: false,
     isUnavailable: false,
     /** The key of each successful write, in order. */
@@ -31,7 +32,8 @@ export default {
     const { writeLatencyMs } = deviceStorage;
     if (writeLatencyMs > 0)
       await new Promise((resolve) => setTimeout(resolve, writeLatencyMs));
-    if (deviceStorage.isFull) throw new Error("Storage is full");
+    if (deviceStorage.isFull || deviceStorage.unwritableKeys.has(key))
+      throw new Error("Storage is full");
     deviceStorage.values.set(key, value);
     deviceStorage.writtenKeys.push(key);
   },
