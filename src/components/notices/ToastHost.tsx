@@ -9,6 +9,7 @@ import { runToastCommand } from "@state/toast/runToastCommand";
 import { toastDismissed } from "@state/toast/toastSlice";
 
 import { Toast } from "../feedback/Toast";
+import { useIsCoveredBySheet } from "../layout/ScreenFrame";
 
 export const TOAST_DURATION_MS = 6000;
 const SCREEN_READER_TOAST_DURATION_MS = 30_000;
@@ -25,11 +26,14 @@ export function ToastHost(): ReactElement {
     ? SCREEN_READER_TOAST_DURATION_MS
     : TOAST_DURATION_MS;
 
+  const isCovered = useIsCoveredBySheet();
+
   useEffect(() => {
-    if (!toast) return undefined;
+    // A button under a sheet cannot be pressed, so its toast does not expire there.
+    if (!toast || (toast.action && isCovered)) return undefined;
     const timeout = setTimeout(() => dispatch(toastDismissed()), durationMs);
     return () => clearTimeout(timeout);
-  }, [dispatch, durationMs, toast]);
+  }, [dispatch, durationMs, isCovered, toast]);
 
   const action = toast?.action;
   return (

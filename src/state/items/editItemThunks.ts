@@ -8,7 +8,11 @@ import { type ItemReference, selectItem } from "../lists/listSelectors";
 import { commitListChanges } from "../lists/listThunks";
 import type { AppThunk } from "../reduxStore";
 import { selectStoreIndex } from "../stores/storeSelectors";
-import { showAddAgainToast, showUndoToast } from "../toast/toastSlice";
+import {
+  createAddAgainToast,
+  showUndoToast,
+  toastShown,
+} from "../toast/toastSlice";
 
 /** Writes `fields` over the item's current state. Returns undefined when nothing changed. */
 export function updateItem(
@@ -34,10 +38,12 @@ export function saveItemEdit(
   return (dispatch, getState) => {
     if (!selectItem(getState(), openedItem)) {
       dispatch(
-        showAddAgainToast(
-          `${openedItem.name} was deleted while you edited it`,
-          openedItem.listId,
-          [{ ...openedItem, ...fields }],
+        toastShown(
+          createAddAgainToast(
+            `${openedItem.name} was deleted while you edited it`,
+            openedItem.listId,
+            [{ ...openedItem, ...fields }],
+          ),
         ),
       );
       return;

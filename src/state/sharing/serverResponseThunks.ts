@@ -27,7 +27,11 @@ import { listRemoved } from "../lists/listsSlice";
 import { saveList, transformList } from "../lists/listThunks";
 import type { AppThunk } from "../reduxStore";
 import { selectStoreIndex } from "../stores/storeSelectors";
-import { showAddAgainToast, showCheckOffToast } from "../toast/toastSlice";
+import {
+  createAddAgainToast,
+  createCheckOffToast,
+  toastQueued,
+} from "../toast/toastSlice";
 import { selectUserId } from "./sharingSlice";
 
 /** Returns this device's copy of the list, or a new empty one. Returns undefined for a deleted list. */
@@ -102,10 +106,12 @@ function reportOverriddenItems(
       const target = findMergeTarget(previous, current, doneItem);
       if (target)
         dispatch(
-          showCheckOffToast(
-            `${describeItemChange(current, "merged", [doneItem])}, so it is open again`,
-            target,
-            doneItem.checkedAt,
+          toastQueued(
+            createCheckOffToast(
+              `${describeItemChange(current, "merged", [doneItem])}, so it is open again`,
+              target,
+              doneItem.checkedAt,
+            ),
           ),
         );
     }
@@ -113,7 +119,9 @@ function reportOverriddenItems(
     const items = overriddenItems.filter((item) => !item.checked);
     if (items.length === 0) return;
     const message = describeItemChange(current, "removed", items);
-    dispatch(showAddAgainToast(message, current.header.id, items));
+    dispatch(
+      toastQueued(createAddAgainToast(message, current.header.id, items)),
+    );
   };
 }
 

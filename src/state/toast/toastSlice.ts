@@ -29,9 +29,9 @@ type ToastContent = {
   action?: { label: string; command: ToastCommand };
 };
 
-type ToastState = { current: ToastContent | null; next: ToastContent | null };
+type ToastState = { current: ToastContent | null; queue: ToastContent[] };
 
-const initialState: ToastState = { current: null, next: null };
+const initialState: ToastState = { current: null, queue: [] };
 
 export function listSteps(command: ToastCommand): ToastStep[] {
   return command.type === "sequence"
@@ -39,19 +39,28 @@ export function listSteps(command: ToastCommand): ToastStep[] {
     : [command];
 }
 
-/** Returns the steps of `command` that change the list `listId`. */
-function findStepsOfList(
-  command: ToastCommand | undefined,
-  listId: string,
-): ListStep[] {
-  return (command ? listSteps(command) : [])
-    .filter((step) => "listId" in step)
-    .filter((step) => step.listId === listId);
+function showNextToast([current, ...queue]: ToastContent[]): ToastState {
+  return { current: current ?? null, queue };
 }
 
-function dismissToastOfList(state: ToastState, listId: string): void {
-  if (findStepsOfList(state.current?.action?.command, listId).length > 0)
-    Object.assign(state, initialState);
+/** Removes each toast whose command has a step on list `listId` that satisfies `isObsolete`. */
+function removeToastsOfList(
+  draft: ToastState,
+  listId: string,
+  isObsolete: (step: ListStep) => boolean = () => true,
+): ToastState | undefined {
+  // `original` avoids creating a draft for each item of a large command.
+  const { current, queue } = original(draft) ?? draft;
+  const toasts = current ? [current, ...queue] : [];
+  const hasObsoleteStep = ({ action }: ToastContent): boolean =>
+    (action ? listSteps(action.command) : []).some(
+      (step) => "listId" in step && step.listId === listId && isObsolete(step),
+    );
+  if (!toasts.some(hasObsoleteStep)) return undefined;
+  // A queued message without a button may be about the same list.
+  return showNextToast(
+    toasts.filter((toast) => toast.action && !hasObsoleteStep(toast)),
+  );
 }
 
 /** An undo is outdated once a later edit has changed a field or an item that it would overwrite or delete. */
@@ -75,30 +84,34 @@ export const toastSlice = createSlice({
     toastShown(state, { payload }: PayloadAction<ToastContent>) {
       state.current = payload;
     },
-    /** Waits behind a toast that has a button, so that a remote event never takes away an Undo. */
-    toastQueued(state, { payload }: PayloadAction<ToastContent>) {
-      if (state.current?.action) state.next = payload;
-      else state.current = payload;
+    /** Waits behind every toast that has a button, so that a remote event never takes one away. */
+    toastQueued: (
+      { current, queue },
+      { payload }: PayloadAction<ToastContent>,
+    ) => {
+      const toasts = current ? [current, ...queue] : [];
+      return showNextToast([
+        ...toasts.filter((toast) => toast.action),
+        payload,
+      ]);
     },
-    toastDismissed: ({ next }) => ({ current: next, next: null }),
+    toastDismissed: ({ queue }) => showNextToast(queue),
   },
   extraReducers: (builder) =>
     builder
       .addCase(listDeleted, (state, { payload: tombstone }) =>
-        dismissToastOfList(state, tombstone.id),
+        removeToastsOfList(state, tombstone.id),
       )
       .addCase(listRemoved, (state, { payload: listId }) =>
-        dismissToastOfList(state, listId),
+        removeToastsOfList(state, listId),
       )
-      .addCase(listChanged, (state, { payload: list }) => {
-        // `original` avoids creating a draft for each item of a large command.
-        const steps = findStepsOfList(
-          original(state)?.current?.action?.command,
+      .addCase(listChanged, (state, { payload: list }) =>
+        removeToastsOfList(
+          state,
           list.header.id,
-        );
-        if (list.isLeaving || steps.some((step) => isOutdated(step, list)))
-          dismissToastOfList(state, list.header.id);
-      }),
+          (step) => list.isLeaving || isOutdated(step, list),
+        ),
+      ),
 });
 
 export const { toastShown, toastQueued, toastDismissed } = toastSlice.actions;
@@ -111,26 +124,26 @@ export function showUndoToast(
 }
 
 /** Offers to recreate `items`, whose deletion has beaten an edit by the user. */
-export function showAddAgainToast(
+export function createAddAgainToast(
   message: string,
   listId: string,
   items: Item[],
-): PayloadAction<ToastContent> {
+): ToastContent {
   const command: ToastCommand = { type: "restoreItems", listId, items };
-  return toastShown({ message, action: { label: "Add again", command } });
+  return { message, action: { label: "Add again", command } };
 }
 
 /** Offers to repeat on `item` a check-off that was lost with its deleted duplicate. */
-export function showCheckOffToast(
+export function createCheckOffToast(
   message: string,
   item: Item,
   checkedAt: number | null,
-): PayloadAction<ToastContent> {
+): ToastContent {
   const command: ToastCommand = {
     type: "updateItem",
     listId: item.listId,
     item,
     fields: { checked: true, checkedAt },
   };
-  return toastShown({ message, action: { label: "Check off", command } });
+  return { message, action: { label: "Check off", command } };
 }
