@@ -1,5 +1,7 @@
 import {
+  CommonActions,
   DefaultTheme,
+  getActionFromState,
   type LinkingOptions,
   NavigationContainer,
   useNavigationContainerRef,
@@ -36,13 +38,33 @@ const linkingConfig: LinkingOptions<RootStackParamList>["config"] = {
   },
 };
 
+function getOpenListId(route?: {
+  name: string;
+  params?: { listId?: string };
+}): string | undefined {
+  return route?.name === "ListDetail" ? route.params?.listId : undefined;
+}
+
 export function RootNavigator(): ReactElement {
   const dispatch = useAppDispatch();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const { backendClient } = useServices();
-  const linking = {
+  const linking: LinkingOptions<RootStackParamList> = {
     prefixes: ["punnet://", backendClient.baseUrl],
     config: linkingConfig,
+    // By default a link to another list replaces the open one, and with it any draft.
+    getActionFromState(state, config) {
+      const linkedListId = getOpenListId(state.routes.at(-1));
+      const openRoutes = navigationRef.getRootState()?.routes ?? [];
+      if (!linkedListId || linkedListId === getOpenListId(openRoutes.at(-1)))
+        return getActionFromState(state, config);
+      return CommonActions.reset({
+        routes: [
+          ...openRoutes.map(({ key, name, params }) => ({ key, name, params })),
+          { name: "ListDetail", params: { listId: linkedListId } },
+        ],
+      });
+    },
   };
   const { background, primary, text } = useColors();
   const theme = {

@@ -11,7 +11,7 @@ import { selectList } from "@state/lists/listSelectors";
 
 /**
  * Returns list `listId` for a screen above List detail, or undefined once it cannot be edited.
- * A list that is no longer shared pops to List detail, which itself pops when the list is deleted.
+ * A deleted list pops to Lists home, and one that is no longer shared to List detail.
  */
 export function useEditableList(listId: string): ShoppingList | undefined {
   const navigation = useNavigation();
@@ -20,7 +20,8 @@ export function useEditableList(listId: string): ShoppingList | undefined {
 
   // A covered screen waits, because a link may have opened another list above it.
   useFocusEffect(() => {
-    if (isRevoked)
+    if (!list) navigation.dispatch(StackActions.popTo("ListsHome"));
+    else if (isRevoked)
       navigation.dispatch(StackActions.popTo("ListDetail", { listId }));
   });
 

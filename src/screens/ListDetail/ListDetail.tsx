@@ -1,3 +1,4 @@
+import { useFocusEffect } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
 
 import { ScreenFrame } from "@components/layout/ScreenFrame";
@@ -21,8 +22,12 @@ export function ListDetail({
 
   useEffect(() => {
     if (listExists) dispatch(listOpened(listId));
-    else navigation.popTo("ListsHome");
-  }, [dispatch, listExists, listId, navigation]);
+  }, [dispatch, listExists, listId]);
+
+  // A covered screen waits, because a link may have opened another list above it.
+  useFocusEffect(() => {
+    if (!listExists) navigation.popTo("ListsHome");
+  });
 
   if (!list) return <ScreenFrame />;
   if (isAccessRevoked(list)) return <RevokedList list={list} />;
