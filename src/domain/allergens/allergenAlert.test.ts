@@ -44,5 +44,5 @@ test("an unrecognised allergen name is not reported as no match", () => {
     getAllergenAlert({ contained: [], traces: [], otherNames: ["wheat"] }, [
       "gluten",
     ]).title,
-  ).toBe("Some allergens couldn’t be checked");
+  ).toBe("Some allergens couldn't be checked");
 });

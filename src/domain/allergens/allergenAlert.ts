@@ -57,7 +57,7 @@ export function getAllergenAlert(
   if (otherNames.length > 0) {
     return {
       level: "noData",
-      title: "Some allergens couldn’t be checked",
+      title: "Some allergens couldn't be checked",
       message: incompleteMessage,
     };
   }

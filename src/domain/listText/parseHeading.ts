@@ -25,5 +25,5 @@ export function parseStoreText(text: string): Result<string | null> {
   const name = parseStoreName(unquoteText(text));
   return name.ok
     ? name
-    : createFailure(`This can’t be a store’s name. ${name.message}`);
+    : createFailure(`This can't be a store's name. ${name.message}`);
 }

@@ -105,7 +105,7 @@ test.each([
   [
     "a long heading",
     `${"a".repeat(41)}:`,
-    "This can’t be a store’s name. Use up to 40 characters. This has 41.",
+    "This can't be a store's name. Use up to 40 characters. This has 41.",
   ],
   ["a zero quantity", "0 kg potatoes", "Enter a quantity from 0.01 to 9999."],
   [

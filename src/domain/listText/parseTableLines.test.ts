@@ -100,7 +100,7 @@ test("an unbalanced quote does not merge the later rows", () => {
 });
 
 test.each([
-  ["Milk\tlots", "“lots” isn’t a quantity. Use a number, such as 2."],
+  ["Milk\tlots", "“lots” isn't a quantity. Use a number, such as 2."],
   ["Milk\t0", "Enter a quantity from 0.01 to 9999."],
   ["\t2", "Give the item a name."],
 ])("the row %j is flagged", (row, message) => {

@@ -33,7 +33,7 @@ function parseAmountCells(
     };
   return {
     amount: createFailure(
-      `“${text}” isn’t a quantity. Use a number, such as 2.`,
+      `“${text}” isn't a quantity. Use a number, such as 2.`,
     ),
   };
 }
