@@ -3,8 +3,6 @@ import { toggleItem } from "@state/items/editItemThunks";
 import type { Runtime } from "../src/runtime";
 import { getItem } from "./startRuntime";
 
-export const DAY_MS = 24 * 60 * 60 * 1000;
-
 /** Moves the clock without running any timer. */
 export function skipTime(milliseconds: number) {
   jest.setSystemTime(Date.now() + milliseconds);

@@ -5,8 +5,6 @@ import type { Runtime } from "../src/runtime";
 import { createFakeProductFetcher } from "./fakes/productFetcher";
 import { startRuntime } from "./startRuntime";
 
-export const DAY_MS = 24 * 60 * 60 * 1000;
-
 export function buildLinkedItem(barcode: string, name = barcode): SampleItem {
   return { name, barcode, productId: barcode };
 }

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import { BARCODES, createProductReply } from "@dev/products/cannedReplies";
 import { addScannedItem } from "@state/items/addItemThunks";
 import { lookUpProduct } from "@state/products/lookupThunks";
@@ -6,7 +8,6 @@ import { deviceStorage } from "@test/fakes/asyncStorage";
 import { setOnline } from "@test/fakes/netInfo";
 import {
   buildLinkedItem,
-  DAY_MS,
   getProduct,
   startProductRuntime,
 } from "@test/products";
@@ -112,7 +113,7 @@ test("an unknown product is looked up again after a day", async () => {
     buildLinkedItem(BARCODES.unknown),
   ]);
 
-  await jest.advanceTimersByTimeAsync(DAY_MS);
+  await jest.advanceTimersByTimeAsync(millisecondsInDay);
 
   expect(productFetcher.requests).toHaveLength(2);
 });

@@ -16,7 +16,7 @@ import {
   isDuplicate,
   LIST_FULL_MESSAGE,
   mergeDuplicate,
-} from "./planAddition";
+} from "./duplicates";
 import type { Item, ItemDraft } from "./types";
 
 type AdditionDraft = ItemDraft & { checked: boolean };

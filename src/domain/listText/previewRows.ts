@@ -1,5 +1,5 @@
 import { createItemDraft } from "../items/item";
-import { LIST_FULL_MESSAGE } from "../items/planAddition";
+import { LIST_FULL_MESSAGE } from "../items/duplicates";
 import { planAdditions } from "../items/planAdditions";
 import type { ShoppingList } from "../lists/types";
 import type { StoreIndex } from "../stores/storeIndex";

@@ -1,10 +1,11 @@
 import { screen } from "@testing-library/react-native";
+import { millisecondsInDay } from "date-fns/constants";
 
 import { MAX_ITEM_COUNT } from "@constants/limits";
 import { WEEKLY_TRIP_ITEMS } from "@dev/samples/afterTripHousehold";
 import { clearDoneItems } from "@state/items/deleteItemThunks";
 import { deleteList } from "@state/lists/listThunks";
-import { checkOffItems, DAY_MS, skipTime } from "@test/checkOffItems";
+import { checkOffItems, skipTime } from "@test/checkOffItems";
 import { setOnline } from "@test/fakes/netInfo";
 import {
   fillField,
@@ -43,7 +44,7 @@ async function completeTrip(runtime: Runtime) {
   await runAndRender(() =>
     runtime.reduxStore.dispatch(clearDoneItems(getList(runtime).header.id)),
   );
-  skipTime(7 * DAY_MS);
+  skipTime(7 * millisecondsInDay);
 }
 
 describe("last week's 25 items come back with their stores and quantities in three taps", () => {

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { getStringAsync } from "expo-clipboard";
 
 import { MAX_ITEM_COUNT, MAX_STORE_COUNT } from "@constants/limits";
-import { LIST_FULL_MESSAGE } from "@domain/items/planAddition";
+import { LIST_FULL_MESSAGE } from "@domain/items/duplicates";
 import { STORE_LIMIT_MESSAGE } from "@domain/listText/buildPreviewRows";
 import { selectSortedStores } from "@state/stores/storeSelectors";
 import { createTestServices } from "@test/createTestServices";

@@ -1,4 +1,6 @@
-import { checkOffItems, DAY_MS, skipTime } from "@test/checkOffItems";
+import { millisecondsInDay } from "date-fns/constants";
+
+import { checkOffItems, skipTime } from "@test/checkOffItems";
 import { runTimers } from "@test/sharing/runTimers";
 import type { Device } from "@test/sharing/startDevice";
 import { readItemNames, startSharedList } from "@test/sharing/startSharedList";
@@ -20,7 +22,7 @@ const readLastTrip = ({ state }: Device, listId: string) =>
 test("a phone that was off during the trip counts the cleared items, and not a deleted one", async () => {
   const { alex, sam, listId } = await startSharedList(ITEMS);
   sam.runtime.stop();
-  skipTime(DAY_MS);
+  skipTime(millisecondsInDay);
   alex.dispatch(deleteItem(getItem(alex.runtime, "Jam")));
   checkOffItems(alex.runtime, ["Milk", "Tea"]);
   alex.dispatch(clearDoneItems(listId));

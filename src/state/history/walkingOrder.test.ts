@@ -1,8 +1,10 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import fc from "fast-check";
 
 import { WEEKLY_TRIP_ITEMS } from "@dev/samples/afterTripHousehold";
 import { compareBySortIndex } from "@domain/records/sortOrder";
-import { checkOffItems, DAY_MS, skipTime } from "@test/checkOffItems";
+import { checkOffItems, skipTime } from "@test/checkOffItems";
 import { runTimers } from "@test/sharing/runTimers";
 import { startSharedList } from "@test/sharing/startSharedList";
 import {
@@ -92,7 +94,7 @@ describe("after one trip, 20 items added in random order are in the order walked
       { name: "Tea", storeName: "Market" },
     ]);
     checkOffItems(runtime, ROUTE);
-    skipTime(3 * DAY_MS);
+    skipTime(3 * millisecondsInDay);
     checkOffItems(runtime, ["Tea"]);
     dispatch(clearDoneItems(listId));
 

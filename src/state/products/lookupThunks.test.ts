@@ -1,3 +1,5 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import { MAX_CACHED_PRODUCT_COUNT } from "@constants/limits";
 import { BARCODES, createProductReply } from "@dev/products/cannedReplies";
 import { editItem } from "@domain/items/item";
@@ -8,7 +10,6 @@ import { deviceStorage } from "@test/fakes/asyncStorage";
 import { setOnline } from "@test/fakes/netInfo";
 import {
   buildLinkedItem,
-  DAY_MS,
   getProduct,
   startProductRuntime,
 } from "@test/products";
@@ -39,13 +40,13 @@ test.each([
     await startLookup(runtime, barcode);
     const restartedRuntime = await restartRuntime(runtime);
 
-    jest.advanceTimersByTime(dayCount * DAY_MS - 1);
+    jest.advanceTimersByTime(dayCount * millisecondsInDay - 1);
     await startLookup(restartedRuntime, barcode);
     jest.advanceTimersByTime(1);
     await startLookup(restartedRuntime, barcode);
 
     expect(productFetcher.requests.map(({ time }) => time - startTime)).toEqual(
-      [0, dayCount * DAY_MS],
+      [0, dayCount * millisecondsInDay],
     );
   },
 );
@@ -53,7 +54,7 @@ test.each([
 test("an expired product stays when its refresh fails", async () => {
   const { runtime, productFetcher } = await startProductRuntime();
   await startLookup(runtime, BARCODES.granola);
-  jest.advanceTimersByTime(31 * DAY_MS);
+  jest.advanceTimersByTime(31 * millisecondsInDay);
   productFetcher.replies[BARCODES.granola] = { status: 503, data: "" };
 
   await startLookup(runtime, BARCODES.granola);

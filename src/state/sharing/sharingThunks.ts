@@ -1,5 +1,5 @@
 import { createItem, getItemFields } from "@domain/items/item";
-import { mergeDuplicate } from "@domain/items/planAddition";
+import { mergeDuplicate } from "@domain/items/duplicates";
 import { clearRefusals } from "@domain/lists/outbox";
 import type { ListHeader, ShoppingList } from "@domain/lists/types";
 import { pickChangedFields } from "@domain/records/editRecord";

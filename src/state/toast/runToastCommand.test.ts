@@ -1,5 +1,5 @@
 import { MAX_ITEM_COUNT } from "@constants/limits";
-import { LIST_FULL_MESSAGE } from "@domain/items/planAddition";
+import { LIST_FULL_MESSAGE } from "@domain/items/duplicates";
 import { getItem, getItems, getList, startRuntime } from "@test/startRuntime";
 import { undoLastAction } from "@test/undoLastAction";
 

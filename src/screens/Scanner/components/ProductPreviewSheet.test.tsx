@@ -1,9 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
+import { millisecondsInDay } from "date-fns/constants";
 import { AccessibilityInfo } from "react-native";
 
 import { BARCODES, createProductReply } from "@dev/products/cannedReplies";
 import { setOnline } from "@test/fakes/netInfo";
-import { buildLinkedItem, DAY_MS } from "@test/products";
+import { buildLinkedItem } from "@test/products";
 import { advanceTime, fillField, pressButton } from "@test/renderApp";
 import {
   emitScannerLayout,
@@ -35,7 +36,7 @@ test.each([
       buildLinkedItem(BARCODES.nutella),
     ]);
     Object.assign(productFetcher, { requests: [], latencyMs: 5000 });
-    jest.setSystemTime(Date.now() + dayCount * DAY_MS);
+    jest.setSystemTime(Date.now() + dayCount * millisecondsInDay);
 
     await scanBarcode(BARCODES.nutella);
 

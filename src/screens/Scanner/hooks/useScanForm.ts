@@ -5,7 +5,7 @@ import {
   useStoreSelection,
 } from "@components/stores/useStoreSelection";
 import type { Scan } from "@domain/barcodes/types";
-import { isDuplicate } from "@domain/items/planAddition";
+import { isDuplicate } from "@domain/items/duplicates";
 import type { Item } from "@domain/items/types";
 import { getItemName } from "@domain/products/getItemName";
 import { getFailureMessage } from "@domain/result";
