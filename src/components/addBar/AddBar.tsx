@@ -47,10 +47,10 @@ export function AddBar({
   const { text, error, nameToForget } = form;
   const hasText = text.trim() !== "";
   const showsStores = isFocused || storeSelection.newStoreName !== null;
+  const isTyping = isFocused && hasText && error === undefined;
   // The field updates first, then the suggestions in an interruptible render.
   const query = useDeferredValue(text);
-  const showsSuggestions =
-    isFocused && hasText && query.trim() !== "" && error === undefined;
+  const showsSuggestions = isTyping && query.trim() !== "";
 
   function openScanner(): void {
     Keyboard.dismiss();
@@ -60,17 +60,12 @@ export function AddBar({
     });
   }
 
-  // The bar paints the bottom safe area too, where the scrim would otherwise show.
-  const safeAreaFill = {
-    marginBottom: -insets.bottom,
-    paddingBottom: insets.bottom + BAR_SPACING,
-  };
   return (
     <>
       {isFocused && (
         <BuyAgainStrip
           listId={listId}
-          isHidden={showsSuggestions}
+          isHidden={isTyping}
           onAdd={form.submitUsualItem}
           onForget={form.setNameToForget}
         />
@@ -89,11 +84,7 @@ export function AddBar({
       )}
       <View
         onLayout={(event) => setBarHeight(event.nativeEvent.layout.height)}
-        style={[
-          styles.bar,
-          safeAreaFill,
-          showsSuggestions && styles.borderlessBar,
-        ]}
+        style={[styles.bar, showsSuggestions && styles.borderlessBar]}
       >
         {nameToForget !== undefined && (
           <ForgetPrompt name={nameToForget} onClose={form.clearMessages} />
@@ -141,6 +132,8 @@ export function AddBar({
           )}
         </View>
       </View>
+      {/* The scrim would otherwise show in the bottom safe area. */}
+      <View style={[styles.safeAreaFill, { height: insets.bottom }]} />
     </>
   );
 }
@@ -148,12 +141,19 @@ export function AddBar({
 const themedStyles = createThemedStyles((colors) => ({
   bar: {
     gap: BAR_SPACING,
-    paddingTop: BAR_SPACING,
+    paddingVertical: BAR_SPACING,
     borderTopWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
   borderlessBar: { borderColor: colors.background },
+  safeAreaFill: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+  },
   error: { paddingHorizontal: spacing.lg },
   inputRow: {
     flexDirection: "row",

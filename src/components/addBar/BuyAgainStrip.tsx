@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     paddingBottom: 10,
   },
-  hidden: { opacity: 0 },
+  hidden: { opacity: 0, pointerEvents: "none" },
   header: {
     flexDirection: "row",
     alignItems: "center",

@@ -18,11 +18,13 @@ export function SuggestionOverlay({
   children,
 }: SuggestionOverlayProps): ReactElement {
   const styles = useStyles(themedStyles);
-  const top = useSafeAreaInsets().top + TOP_MARGIN;
+  const insets = useSafeAreaInsets();
+  const top = insets.top + TOP_MARGIN;
+  const bottom = insets.bottom + barHeight;
   return (
     <>
       <Scrim opacity={0.5} onPress={() => Keyboard.dismiss()} />
-      <View style={[styles.overlay, { top, bottom: barHeight }]}>
+      <View style={[styles.overlay, { top, bottom }]}>
         <View style={styles.panel}>{children}</View>
       </View>
     </>
