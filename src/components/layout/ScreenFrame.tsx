@@ -1,21 +1,9 @@
-import {
-  createContext,
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-  use,
-} from "react";
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createThemedStyles, useStyles } from "@hooks/useStyles";
-
-const IsCoveredContext = createContext(false);
-
-export function useIsCoveredBySheet(): boolean {
-  return use(IsCoveredContext);
-}
 
 type ScreenFrameProps = PropsWithChildren<{
   /** The open Sheet, if any. It covers `children` and hides them from screen readers. */
@@ -45,7 +33,7 @@ export function ScreenFrame({
             { paddingTop: insets.top, paddingBottom: insets.bottom },
           ]}
         >
-          <IsCoveredContext value={Boolean(sheet)}>{children}</IsCoveredContext>
+          {children}
         </View>
       </KeyboardAvoidingView>
       {sheet}

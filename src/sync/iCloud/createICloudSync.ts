@@ -43,7 +43,10 @@ export function createICloudSync(dependencies: SyncDependencies): ICloudSync {
   const { dispatch, getState, signal } = dependencies;
   const { syncStore } = dependencies.services;
   const accountGuard = createAccountGuard(dependencies);
-  const syncReplicas = createReplicaSync(dependencies, accountGuard);
+  const { syncReplicas, hasIdleReplica } = createReplicaSync(
+    dependencies,
+    accountGuard,
+  );
   const retryTimer = createRetryTimer();
   let delayTimer: ReturnType<typeof setTimeout> | undefined;
   let lastSync = Promise.resolve();
@@ -65,8 +68,8 @@ export function createICloudSync(dependencies: SyncDependencies): ICloudSync {
       const status = await syncReplicas().catch(handleError);
       if (status !== "failed") retryTimer.resetBackoff();
       setStatus(status);
-      // After the merge, so that the tombstones have beaten the items of idle replicas.
-      dispatch(expireItemTombstones());
+      // The next launch merges an idle replica again, and only the tombstones keep its deleted items out.
+      if (!hasIdleReplica()) dispatch(expireItemTombstones());
     });
     return lastSync;
   }

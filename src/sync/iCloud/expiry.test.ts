@@ -14,10 +14,20 @@ import type { Device } from "@test/sharing/startDevice";
 import { readItemNames, startSharedList } from "@test/sharing/startSharedList";
 import { getItem, getList } from "@test/startRuntime";
 
-async function restartAfterDays(phone: Device, dayCount: number) {
+import { DOWNLOAD_TIMEOUT_MS } from "./replicaSync";
+
+async function restartBriefly(phone: Device, dayCount: number) {
   await runICloudSyncs();
   jest.setSystemTime(Date.now() + dayCount * millisecondsInDay);
   await phone.restartApp();
+  await runICloudSyncs();
+}
+
+/** Restarts `phone`, and keeps it running until it trusts its iCloud cache. */
+async function restartAfterDays(phone: Device, dayCount: number) {
+  await restartBriefly(phone, dayCount);
+  jest.setSystemTime(Date.now() + DOWNLOAD_TIMEOUT_MS);
+  phone.syncStore.emitEvent("valuesChanged");
   await runICloudSyncs();
 }
 
@@ -170,4 +180,31 @@ test("an offline phone does not remove a replica that only its own cache shows a
   await runICloudSyncs();
 
   expect(readItemNames(alex)).toEqual(["Milk", "Tea"]);
+});
+
+test("a phone that iCloud has not reached yet does not remove a replica that its cache shows as idle", async () => {
+  const { alex, secondPhone, listId } = await startTwoPhones();
+  alex.syncStore.setConnected(false);
+  alex.runtime.stop();
+  jest.setSystemTime(Date.now() + 80 * millisecondsInDay);
+  secondPhone.dispatch(addItem(listId, { name: "Tea" }));
+  await runICloudSyncs();
+  secondPhone.runtime.stop();
+  await restartBriefly(alex, 11);
+
+  alex.syncStore.setConnected(true);
+  await runICloudSyncs();
+
+  expect(readItemNames(alex)).toEqual(["Milk", "Tea"]);
+});
+
+test("a tombstone outlives 180 days while an idle replica holds its item", async () => {
+  const { alex, secondPhone } = await startTwoPhones();
+  secondPhone.runtime.stop();
+  deleteMilk(alex);
+  await restartBriefly(alex, 181);
+
+  await restartBriefly(alex, 1);
+
+  expect(readItemNames(alex)).toEqual([]);
 });

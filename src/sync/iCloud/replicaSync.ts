@@ -11,15 +11,26 @@ import type { AccountGuard } from "./accountGuard";
 import { getReplicaKey, REPLICA_KEY_PREFIX } from "./keys";
 import { mergeReplica, type ReplicaSummary } from "./mergeReplica";
 
-/** Returns the function that runs one sync. Its calls must not overlap. */
+/** The time online that iCloud gets to download newer replicas. Before that, the cached copy of an active one can look idle. */
+export const DOWNLOAD_TIMEOUT_MS = 10 * 60 * 1000;
+
+type ReplicaSync = {
+  /** Runs one sync. Its calls must not overlap. */
+  syncReplicas: () => Promise<ICloudStatus>;
+  /** Whether an idle replica still awaits its removal. */
+  hasIdleReplica: () => boolean;
+};
+
 export function createReplicaSync(
   dependencies: SyncDependencies,
   { readLinkedValues }: AccountGuard,
-): () => Promise<ICloudStatus> {
+): ReplicaSync {
   const { dispatch, getState } = dependencies;
   const { syncStore } = dependencies.services;
   const summariesByKey = new Map<string, ReplicaSummary>();
   const removedKeys = new Set<string>();
+  let onlineSince: number | undefined;
+  let idleKeys: string[] = [];
 
   function mergeIfChanged(
     key: string,
@@ -36,17 +47,21 @@ export function createReplicaSync(
   }
 
   /** Removes each key at most once, so that a wrong clock cannot cause a loop of removing and publishing. */
-  async function removeIdleReplicas(
-    summaries: ReplicaSummary[],
-  ): Promise<void> {
-    for (const { key, isRemovable } of summaries) {
-      if (!isRemovable || removedKeys.has(key)) continue;
+  async function removeIdleReplicas(): Promise<void> {
+    for (const key of idleKeys) {
+      if (removedKeys.has(key)) continue;
       await syncStore.removeValue(key);
       removedKeys.add(key);
     }
   }
 
-  return async function syncReplicas() {
+  async function syncReplicas(): Promise<ICloudStatus> {
+    onlineSince = selectIsOnline(getState())
+      ? (onlineSince ?? Date.now())
+      : undefined;
+    const isCacheCurrent =
+      onlineSince !== undefined &&
+      Date.now() - onlineSince >= DOWNLOAD_TIMEOUT_MS;
     const accountStatus = await syncStore.getAccountStatus();
     if (accountStatus !== "signedIn") return accountStatus;
     const ownKey = getReplicaKey(await syncStore.getInstallationId());
@@ -59,6 +74,9 @@ export function createReplicaSync(
       .map(([key, text]) => mergeIfChanged(key, text, key === ownKey));
     const ownSummary = summaries.find(({ key }) => key === ownKey);
     const otherSummaries = summaries.filter(({ key }) => key !== ownKey);
+    idleKeys = otherSummaries
+      .filter(({ isRemovable }) => isRemovable)
+      .map(({ key }) => key);
     dispatch(
       remoteSharingChanged(
         otherSummaries.some((summary) => summary.hasSharedLists),
@@ -85,14 +103,18 @@ export function createReplicaSync(
         contentJson,
         skippedLists,
       });
-    } else if (selectIsOnline(getState())) {
-      // A write can be discarded after it resolves, so only a replica that was read back counts
-      // as published. Offline, the cached copy of an active replica can look idle.
-      await removeIdleReplicas(otherSummaries);
+    } else if (isCacheCurrent) {
+      // A write can be discarded after it resolves, so only a replica that was read back counts as published.
+      await removeIdleReplicas();
     }
 
     return otherSummaries.some((summary) => summary.hasNewerSchema)
       ? "newerSchema"
       : "synced";
+  }
+
+  return {
+    syncReplicas,
+    hasIdleReplica: () => idleKeys.some((key) => !removedKeys.has(key)),
   };
 }
