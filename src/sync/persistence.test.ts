@@ -105,6 +105,19 @@ test("a failed write is retried", async () => {
   expect(getItems(await restartRuntime(runtime))).toHaveLength(2);
 });
 
+test("a list that cannot be saved does not delay another list's edit in the same tick", async () => {
+  const { runtime, dispatch, listId, listKey } = await setUpHousehold();
+  deviceStorage.unwritableKeys.add(listKey);
+
+  dispatch(addItem(listId, { name: "Tea" }));
+  dispatch(addItem(getList(runtime, "Party").header.id, { name: "Cake" }));
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getItems(await restartRuntime(runtime), "Party")).toMatchObject([
+    { name: "Cake" },
+  ]);
+});
+
 describe("an item moved to a list that cannot be saved", () => {
   async function moveMilkToParty() {
     const { runtime, dispatch, listId } = await setUpHousehold();
@@ -137,14 +150,14 @@ describe("an item moved to a list that cannot be saved", () => {
     expect(readNamesByList(restarted)).toEqual({ Weekly: ["Milk"], Party: [] });
   });
 
-  test("is not erased by a later edit of its first list", async () => {
+  test("also delays the later edits of its first list, whose write would erase it", async () => {
     const { runtime, dispatch, listId } = await moveMilkToParty();
 
     dispatch(addItem(listId, { name: "Tea" }));
     await jest.advanceTimersByTimeAsync(WRITE_RETRY_DELAY_MS);
 
     const restarted = await restartRuntime(runtime);
-    expect(readNamesByList(restarted).Weekly).toContain("Milk");
+    expect(readNamesByList(restarted).Weekly).toEqual(["Milk"]);
   });
 
   test("moves once the retry succeeds", async () => {

@@ -1,11 +1,10 @@
-import { findEntry } from "@domain/records/collection";
+import { itemTransferStarted } from "@state/lists/listsSlice";
 import type { AppDispatch, AppListeners, RootState } from "@state/reduxStore";
 import {
   storageLoaded,
   writeFailureChanged,
 } from "@state/storageStatus/storageStatusSlice";
 import {
-  getListKey,
   getProductKey,
   HISTORY_KEY,
   ICLOUD_LINK_KEY,
@@ -19,6 +18,8 @@ import {
   createStorageWriter,
   type StorageWriter,
 } from "@storage/storageWriter";
+
+import { createListSaver, type ListSaver } from "./listSaver";
 
 /** Each product has its own key, because Android limits one value to about 2 MB. */
 function saveChangedProducts(
@@ -37,34 +38,9 @@ function saveChangedProducts(
     writer.writeValue(REJECTED_BARCODES_KEY, current.rejectedBarcodes);
 }
 
-type ListSaver = (
-  previous: RootState["lists"],
-  current: RootState["lists"],
-) => void;
-
-/** Saves the lists that change in one tick in that order, so that a moved item is on its new list before it leaves the old one. */
-function createListSaver(writer: StorageWriter): ListSaver {
-  let precedingKey: string | undefined;
-  return (previous, current) => {
-    const listIds = Object.keys({
-      ...previous.records,
-      ...current.records,
-      ...current.tombstones,
-    });
-    for (const listId of listIds) {
-      const entry = findEntry(current, listId);
-      if (entry === findEntry(previous, listId)) continue;
-      const key = getListKey(listId);
-      writer.writeValue(key, entry, precedingKey);
-      precedingKey = key;
-    }
-    queueMicrotask(() => (precedingKey = undefined));
-  };
-}
-
 function saveChangedValues(
   writer: StorageWriter,
-  saveChangedLists: ListSaver,
+  saveChangedLists: ListSaver["saveChangedLists"],
   previous: RootState,
   current: RootState,
 ): void {
@@ -96,7 +72,11 @@ export async function startPersistence(
       dispatch(writeFailureChanged(hasFailedWrite)),
   });
 
-  const saveChangedLists = createListSaver(writer);
+  const { saveChangedLists, startTransfer } = createListSaver(writer);
+  listeners.startListening({
+    actionCreator: itemTransferStarted,
+    effect: startTransfer,
+  });
   listeners.startListening({
     predicate: (action) => !storageLoaded.match(action),
     effect: (_, { getOriginalState, getState }) =>

@@ -12,6 +12,7 @@ import {
   selectItem,
   selectList,
 } from "../lists/listSelectors";
+import { itemTransferStarted } from "../lists/listsSlice";
 import { commitListChanges, LIST_DELETED_MESSAGE } from "../lists/listThunks";
 import type { AppThunk } from "../reduxStore";
 import { selectStoreIndex } from "../stores/storeSelectors";
@@ -102,6 +103,7 @@ export function moveItemToList(
     )
       .filter(({ id }) => id === item.storeId)
       .map((listStore) => ({ ...listStore, listId }));
+    dispatch(itemTransferStarted());
     dispatch(
       commitListChanges(listId, {
         items: [

@@ -1,4 +1,8 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import {
+  createAction,
+  createSlice,
+  type PayloadAction,
+} from "@reduxjs/toolkit";
 
 import type { ShoppingList } from "@domain/lists/types";
 import { createCollection } from "@domain/records/collection";
@@ -27,3 +31,6 @@ export const listsSlice = createSlice({
 });
 
 export const { listChanged, listDeleted, listRemoved } = listsSlice.actions;
+
+/** Makes storage save the lists that change in this tick in that order, so that a moved item is always on one of them. */
+export const itemTransferStarted = createAction("lists/itemTransferStarted");

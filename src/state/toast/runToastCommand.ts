@@ -5,6 +5,7 @@ import { restoreHistory } from "../history/historyThunks";
 import { commitDeletions, restoreItems } from "../items/deleteItemThunks";
 import { updateItem } from "../items/editItemThunks";
 import { selectItems } from "../lists/listSelectors";
+import { itemTransferStarted } from "../lists/listsSlice";
 import type { AppThunk, RootState } from "../reduxStore";
 import { deleteStore } from "../stores/storeThunks";
 import {
@@ -49,6 +50,8 @@ function executeStep(step: ToastStep): AppThunk {
 export function runToastCommand(command: ToastCommand): AppThunk {
   return (dispatch, getState) => {
     dispatch(toastDismissed());
+    // The steps may move an item back to its first list.
+    dispatch(itemTransferStarted());
     const steps = listSteps(command);
     for (const [index, step] of steps.entries()) {
       if (exceedsItemLimit(getState(), step)) {
