@@ -51,3 +51,22 @@ test("a linked list stays on screen when the list under it is deleted", async ()
 
   expect(screen.getByRole("heading", { name: "Party" })).toBeOnTheScreen();
 });
+
+test("a link to a list that no longer exists keeps the draft in an open editor", async () => {
+  await renderTwoLists();
+  await pressButton("Edit Milk");
+  fillField("Note", "Oat");
+
+  await openUrl("punnet://lists/deleted");
+
+  expect(screen.getByLabelText("Note")).toHaveDisplayValue("Oat");
+});
+
+test("a link to the list being shopped stays in the trip", async () => {
+  const { openListLink } = await renderTwoLists();
+  await pressButton("Shop No store");
+
+  await openListLink("Weekly");
+
+  expect(screen.getByText("1 left · Weekly")).toBeOnTheScreen();
+});

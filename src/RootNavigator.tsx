@@ -1,5 +1,4 @@
 import {
-  CommonActions,
   DefaultTheme,
   getActionFromState,
   type LinkingOptions,
@@ -12,6 +11,7 @@ import type { ReactElement } from "react";
 import type { RootStackParamList } from "@constants/navigation";
 import { useServices } from "@contexts/ServicesProvider";
 import { useColors, useThemeScheme } from "@contexts/ThemeProvider";
+import { createOpenListAction } from "@hooks/createOpenListAction";
 import { BuyAgain } from "@screens/BuyAgain/BuyAgain";
 import { Invitation } from "@screens/Invitation/Invitation";
 import { ListDetail } from "@screens/ListDetail/ListDetail";
@@ -38,13 +38,6 @@ const linkingConfig: LinkingOptions<RootStackParamList>["config"] = {
   },
 };
 
-function getOpenListId(route?: {
-  name: string;
-  params?: { listId?: string };
-}): string | undefined {
-  return route?.name === "ListDetail" ? route.params?.listId : undefined;
-}
-
 export function RootNavigator(): ReactElement {
   const dispatch = useAppDispatch();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
@@ -52,18 +45,12 @@ export function RootNavigator(): ReactElement {
   const linking: LinkingOptions<RootStackParamList> = {
     prefixes: ["punnet://", backendClient.baseUrl],
     config: linkingConfig,
-    // By default a link to another list replaces the open one, and with it any draft.
     getActionFromState(state, config) {
-      const linkedListId = getOpenListId(state.routes.at(-1));
+      const params = state.routes.at(-1)?.params ?? {};
       const openRoutes = navigationRef.getRootState()?.routes ?? [];
-      if (!linkedListId || linkedListId === getOpenListId(openRoutes.at(-1)))
-        return getActionFromState(state, config);
-      return CommonActions.reset({
-        routes: [
-          ...openRoutes.map(({ key, name, params }) => ({ key, name, params })),
-          { name: "ListDetail", params: { listId: linkedListId } },
-        ],
-      });
+      return "listId" in params
+        ? createOpenListAction(openRoutes, String(params.listId))
+        : getActionFromState(state, config);
     },
   };
   const { background, primary, text } = useColors();

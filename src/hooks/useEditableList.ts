@@ -1,8 +1,4 @@
-import {
-  StackActions,
-  useFocusEffect,
-  useNavigation,
-} from "@react-navigation/native";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
 
 import type { ShoppingList } from "@domain/lists/types";
 import { isAccessRevoked } from "@domain/sharing/membership";
@@ -11,19 +7,17 @@ import { selectList } from "@state/lists/listSelectors";
 
 /**
  * Returns list `listId` for a screen above List detail, or undefined once it cannot be edited.
- * A deleted list pops to Lists home, and one that is no longer shared to List detail.
+ * The screen then closes, as does each one under it down to List detail.
  */
 export function useEditableList(listId: string): ShoppingList | undefined {
   const navigation = useNavigation();
   const list = useAppSelector((state) => selectList(state, listId));
-  const isRevoked = list !== undefined && isAccessRevoked(list);
+  const isEditable = list !== undefined && !isAccessRevoked(list);
 
   // A covered screen waits, because a link may have opened another list above it.
   useFocusEffect(() => {
-    if (!list) navigation.dispatch(StackActions.popTo("ListsHome"));
-    else if (isRevoked)
-      navigation.dispatch(StackActions.popTo("ListDetail", { listId }));
+    if (!isEditable) navigation.goBack();
   });
 
-  return isRevoked ? undefined : list;
+  return isEditable ? list : undefined;
 }

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import type { RootScreenProps } from "@constants/navigation";
+import { createOpenListAction } from "@hooks/createOpenListAction";
 
 import { InvitationSheet } from "./components/InvitationSheet";
 
@@ -14,12 +15,17 @@ export function Invitation({
 
   useEffect(() => Keyboard.dismiss(), []);
 
+  function openList(listId: string): void {
+    const otherRoutes = navigation.getState().routes.slice(0, -1);
+    navigation.dispatch(createOpenListAction(otherRoutes, listId));
+  }
+
   return (
     <View aria-modal style={styles.screen}>
       <InvitationSheet
         key={code}
         codeText={code}
-        onOpenList={(listId) => navigation.popTo("ListDetail", { listId })}
+        onOpenList={openList}
         onClose={() => navigation.goBack()}
       />
     </View>

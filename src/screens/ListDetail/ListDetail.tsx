@@ -26,7 +26,7 @@ export function ListDetail({
 
   // A covered screen waits, because a link may have opened another list above it.
   useFocusEffect(() => {
-    if (!listExists) navigation.popTo("ListsHome");
+    if (!listExists) navigation.goBack();
   });
 
   if (!list) return <ScreenFrame />;
