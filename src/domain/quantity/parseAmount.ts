@@ -40,7 +40,15 @@ const NUMBER_WORDS: Record<string, number> = {
   six: 6,
 };
 const NUMBER_WORD_PATTERN = `(?:${Object.keys(NUMBER_WORDS).join("|")})(?= )`;
-const UNIT_PATTERN = `(?:${UNIT_SPELLINGS.map(({ pattern }) => pattern).join("|")})\\.?`;
+
+function buildUnitPattern(spellings: typeof UNIT_SPELLINGS): string {
+  return `(?:${spellings.map(({ pattern }) => pattern).join("|")})\\.?`;
+}
+
+const UNIT_PATTERN = buildUnitPattern(UNIT_SPELLINGS);
+export const WEIGHT_OR_VOLUME_UNIT_PATTERN = buildUnitPattern(
+  UNIT_SPELLINGS.filter(({ unit }) => unit !== "pcs" && unit !== "pack"),
+);
 /** A number with a unit: "2 kg", "500g", "2x" and "half a dozen". */
 export const MEASURE_PATTERN = `(?:${NUMBER_PATTERN}|${NUMBER_WORD_PATTERN}) ?${UNIT_PATTERN}`;
 

@@ -75,6 +75,8 @@ test.each([
   "1 lb. 8 oz. beef",
   "beef 1 pound 8 ounces",
   "1 kg 500 g beef",
+  "1 kg 500 gm beef",
+  "1 litre 500 millilitres milk",
   "milk 2l 500ml",
   "cola 6 x 330ml",
   "photo paper 6 x 4",

@@ -2,7 +2,12 @@ import { createSuccess, type Result } from "../result";
 import { normalizeDigits } from "../text/normalizeDigits";
 import { normalizeText } from "../text/normalizeText";
 import { parseItemName } from "../text/parseText";
-import { MEASURE_PATTERN, NUMBER_PATTERN, parseAmount } from "./parseAmount";
+import {
+  MEASURE_PATTERN,
+  NUMBER_PATTERN,
+  parseAmount,
+  WEIGHT_OR_VOLUME_UNIT_PATTERN,
+} from "./parseAmount";
 import type { Amount } from "./types";
 
 /** `amount` is undefined when the text gives none. */
@@ -21,7 +26,7 @@ const NUMERIC_NAME = new RegExp(
 );
 /** "1 lb 8 oz beef" and "cola 6 x 330 ml": either number alone would be a wrong amount. */
 const COMPOUND_AMOUNT = new RegExp(
-  `\\d ?(?:lbs?|pounds?|kgs?|kilos?|l)\\.? \\d+ ?(?:oz|ounces?|g|grams?|ml)\\b|\\d ?[x×] ?${MEASURE_PATTERN}$|\\d [x×] \\d+$`,
+  `\\d ?${WEIGHT_OR_VOLUME_UNIT_PATTERN} \\d+ ?${WEIGHT_OR_VOLUME_UNIT_PATTERN}(?!\\w)|\\d ?[x×] ?${MEASURE_PATTERN}$|\\d [x×] \\d+$`,
   "i",
 );
 
