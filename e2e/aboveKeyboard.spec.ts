@@ -23,7 +23,9 @@ test("with 8 suggestions, the field and the best one are visible and work on the
   await expect(getField(page, "Add an item")).toBeInViewport(FULLY_VISIBLE);
   await expect(getButton(page, "Add Zest 8")).toBeInViewport(FULLY_VISIBLE);
   await getButton(page, "Add Zest 8").click();
-  await expect(page.getByText("Zest 8 was on the list. Now 2.")).toBeVisible();
+  await expect(
+    page.getByText("Already on the list: Zest 8. Now 2."),
+  ).toBeVisible();
 });
 
 test("the field and the Buy again chips are visible and work on the first tap", async ({

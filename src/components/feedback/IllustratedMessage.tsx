@@ -9,6 +9,8 @@ import {
 } from "../media/BasketIllustration";
 import { CenteredMessage } from "./CenteredMessage";
 
+const MIN_SIZE_FOR_WIDE_GAPS = 120;
+
 export type IllustratedMessageProps = PropsWithChildren<
   Omit<BasketIllustrationProps, "size"> & {
     title: string;
@@ -27,7 +29,12 @@ export function IllustratedMessage({
   ...illustrationProps
 }: IllustratedMessageProps): ReactElement {
   return (
-    <View style={styles.container}>
+    <View
+      style={[
+        styles.container,
+        illustrationSize < MIN_SIZE_FOR_WIDE_GAPS && styles.compact,
+      ]}
+    >
       {illustrationSize > 0 && (
         <BasketIllustration size={illustrationSize} {...illustrationProps} />
       )}
@@ -44,6 +51,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.lg,
   },
+  compact: { gap: spacing.md },
   text: { gap: spacing.sm, width: "100%", maxWidth: 330 },
   buttons: { minWidth: 178 },
 });

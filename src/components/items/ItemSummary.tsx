@@ -5,6 +5,7 @@ import { radii, spacing, typography } from "@constants/theme";
 import type { Item } from "@domain/items/types";
 import type { ProductDetails } from "@domain/products/types";
 import { useFontScale } from "@hooks/useFontScale";
+import { useIsNarrowScreen } from "@hooks/useIsNarrowScreen";
 import { createThemedStyles, useStyles } from "@hooks/useStyles";
 
 import { ProductCaption } from "../products/ProductCaption";
@@ -40,6 +41,7 @@ export function ItemSummary({
 }: ItemSummaryProps): ReactElement {
   const styles = useStyles(themedStyles);
   const fontScale = useFontScale();
+  const hasLargeDetails = !useIsNarrowScreen() && isLarge;
   const nameFontSize = isLarge
     ? LARGE_NAME_FONT_SIZE
     : typography.body.fontSize;
@@ -49,7 +51,7 @@ export function ItemSummary({
         <ItemPicture
           name={item.name}
           imageUrl={productDetails?.thumbnailUrl}
-          size={isLarge ? LARGE_PICTURE_SIZE : undefined}
+          size={hasLargeDetails ? LARGE_PICTURE_SIZE : undefined}
         />
       </View>
       <View style={styles.details}>
@@ -78,9 +80,14 @@ export function ItemSummary({
           )}
         </View>
         {amountText !== "" && (
-          <View style={[styles.amountPill, isLarge && styles.largeAmountPill]}>
+          <View
+            style={[
+              styles.amountPill,
+              hasLargeDetails && styles.largeAmountPill,
+            ]}
+          >
             <AppText
-              variant={isLarge ? "body" : "label"}
+              variant={hasLargeDetails ? "body" : "label"}
               weight="semibold"
               style={styles.amount}
             >

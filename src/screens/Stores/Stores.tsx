@@ -63,7 +63,7 @@ export function Stores({
         </AppText>
         {stores.length > 1 && (
           <AppText variant="label" weight="regular" color="mutedText">
-            Hold and drag into the order you visit.
+            Hold and drag them into the order you visit them.
           </AppText>
         )}
       </View>

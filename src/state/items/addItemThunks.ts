@@ -20,7 +20,7 @@ import { updateItem } from "./editItemThunks";
 function describeMerge(item: Item): string {
   const amountText =
     formatAmount(item, getLocales()[0].decimalSeparator ?? ".") || "1";
-  return `${item.name} was on the list. Now ${amountText}.`;
+  return `Already on the list: ${item.name}. Now ${amountText}.`;
 }
 
 /** Returns the new item, or the open duplicate that the input merged into. */

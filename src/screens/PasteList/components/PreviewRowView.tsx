@@ -23,7 +23,7 @@ type PreviewRowViewProps = {
 };
 
 function describeHeading(isIncluded: boolean, isNewStore: boolean): string {
-  if (!isIncluded) return "Heading. Tick to make it a store.";
+  if (!isIncluded) return "Heading. Check to make it a store.";
   return isNewStore ? "New store" : "Store";
 }
 
@@ -82,7 +82,7 @@ export function PreviewRowView({
           <OptionRow
             label={row.text}
             caption={
-              row.canBeItem ? "Title. Tick to make it an item." : "Not an item"
+              row.canBeItem ? "Title. Check to make it an item." : "Not an item"
             }
             isChecked={false}
             disabled={!row.canBeItem}

@@ -25,7 +25,7 @@ export function ProductUnavailable({
   return (
     <EmptyState title={title} message={MESSAGES[lookupState]} badgeIcon={icon}>
       {lookupState === "notFound" ? undefined : (
-        <Button label="Retry" onPress={onRetry} />
+        <Button label="Try again" onPress={onRetry} />
       )}
     </EmptyState>
   );

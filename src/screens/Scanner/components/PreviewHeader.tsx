@@ -53,7 +53,7 @@ export function PreviewHeader({
       <PreviewNotice
         icon="pencil-outline"
         title="Name it yourself"
-        message="Punnet will use your name for this barcode, without product details."
+        message="Punnet will use the name you type for this barcode, without product details."
       />
     );
   }

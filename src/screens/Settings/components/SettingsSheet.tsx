@@ -53,7 +53,7 @@ export function SettingsSheet({
       return (
         <ConfirmationSheet
           title="Clear your history?"
-          message="Punnet forgets what you've bought, with its stores, amounts and walking order, on all your devices. Your lists stay as they are."
+          message="Punnet forgets your past items, their stores and amounts, and your route through each store, on all your devices. Your lists stay as they are."
           confirmLabel="Clear history"
           onConfirm={() => {
             dispatch(clearHistory());
