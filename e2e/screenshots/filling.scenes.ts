@@ -37,6 +37,11 @@ defineScenes({
     await typeText(page, "ch");
     await getButton(page, /^Add Cheddar/).click(LONG_PRESS);
   },
+  "filling-forgotten": async (page) => {
+    await typeText(page, "ch");
+    await getButton(page, /^Add Cheddar/).click(LONG_PRESS);
+    await getButton(page, "Forget").click();
+  },
   "filling-catalogue": (page) => typeText(page, "ch"),
   "filling-quantity": (page) => typeText(page, "2 kg potatoes"),
   "filling-quantity-error": async (page) => {

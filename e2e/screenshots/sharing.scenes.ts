@@ -111,6 +111,16 @@ defineSharingScenes({
     await sam.addItems(["Avocados"]);
     await page.getByText("Sam added Avocados").waitFor();
   },
+  "shared-add-again": async (page, server) => {
+    const sam = await openSharedList(page, server);
+    await page.context().setOffline(true);
+    await getButton(page, "Edit Milk").click();
+    await getField(page, "Note").fill("Whole");
+    await getButton(page, "Save").click();
+    await sam.deleteItem("Milk");
+    await page.context().setOffline(false);
+    await getButton(page, "Add again").waitFor();
+  },
   "shared-refused": async (page, server) => {
     await openSharedList(page, server);
     await refuseRequests(page, "**/items/*", 409, "item_limit_reached");

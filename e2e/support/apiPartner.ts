@@ -39,6 +39,19 @@ export async function signInPartner(server: TestServer, displayName: string) {
 
   return {
     addItems,
+    async deleteItem(name: string) {
+      const { items } = await backend.getChanges(accessToken, listId, null);
+      const itemTombstones = items
+        .filter((item) => item.name === name)
+        .map(({ id }) => ({ id, deletedAt: Date.now(), deletedBy: userId }));
+      await backend.uploadChanges(accessToken, listId, {
+        header: null,
+        items: [],
+        listStores: [],
+        itemTombstones,
+        listStoreTombstones: [],
+      });
+    },
     async joinList(code: string) {
       ({ listId } = await backend.acceptInvitation(accessToken, code));
     },

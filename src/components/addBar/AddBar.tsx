@@ -27,6 +27,8 @@ type AddBarProps = {
   /** The store whose chip starts selected. */
   initialStoreId?: string | null;
   onItemAdded: (item: Item) => void;
+  /** Reports whether the suggestions cover the list. */
+  onCoverChange: (isCovering: boolean) => void;
 };
 
 export function AddBar({
@@ -34,6 +36,7 @@ export function AddBar({
   autoFocus,
   initialStoreId = null,
   onItemAdded,
+  onCoverChange,
 }: AddBarProps): ReactElement {
   const styles = useStyles(themedStyles);
   const navigation = useNavigation();
@@ -62,7 +65,7 @@ export function AddBar({
 
   return (
     <>
-      {isFocused && (
+      {(isTyping || (isFocused && !hasText)) && (
         <BuyAgainStrip
           listId={listId}
           isHidden={isTyping}
@@ -71,7 +74,7 @@ export function AddBar({
         />
       )}
       {showsSuggestions && (
-        <SuggestionOverlay barHeight={barHeight}>
+        <SuggestionOverlay barHeight={barHeight} onCoverChange={onCoverChange}>
           <SuggestionList
             query={query}
             stores={storeSelection.stores}

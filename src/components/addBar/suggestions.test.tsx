@@ -32,6 +32,14 @@ test("catalogue names fill the slots below history, without repeating it", async
   expect(readSuggestionLabels()).toEqual([EGGS_LABEL, "Add Eggplant"]);
 });
 
+test("the rows under the suggestions are hidden from screen readers", async () => {
+  await renderOpenList([{ name: "Tea" }]);
+
+  fillField(FIELD, "e");
+
+  expect(screen.queryByRole("checkbox", { name: "Tea" })).toBeNull();
+});
+
 describe("typed quantities", () => {
   test("the first suggestion is the parsed item with its remembered store", async () => {
     await renderOpenList([], { history });

@@ -1,64 +1,30 @@
-import { useIsFocused } from "@react-navigation/native";
-import { type ReactElement, useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactNode, useEffect } from "react";
 
-import { spacing } from "@constants/theme";
+import { useAnnouncement } from "@hooks/useAnnouncement";
 import { useIsScreenReaderEnabled } from "@hooks/useIsScreenReaderEnabled";
-import { useAppDispatch, useAppSelector } from "@state/hooks";
-import { runToastCommand } from "@state/toast/runToastCommand";
+import { useAppDispatch } from "@state/hooks";
 import { toastDismissed } from "@state/toast/toastSlice";
 
-import { Toast } from "../feedback/Toast";
-import { useIsCoveredBySheet } from "../layout/ScreenFrame";
+import { CurrentToast, useCurrentToast } from "./CurrentToast";
 
 export const TOAST_DURATION_MS = 6000;
 const SCREEN_READER_TOAST_DURATION_MS = 30_000;
 
-/** Shows the current toast along the bottom edge of its parent, on the focused screen only. */
-export function ToastHost(): ReactElement {
+/** Announces, draws and expires the current toast. With `isHidden`, another CurrentToast draws it. */
+export function ToastHost({ isHidden }: { isHidden?: boolean }): ReactNode {
   const dispatch = useAppDispatch();
-  const isFocused = useIsFocused();
-  const toast = useAppSelector((state) =>
-    isFocused ? state.toast.current : null,
-  );
+  const toast = useCurrentToast();
+  useAnnouncement(toast?.message);
 
   const durationMs = useIsScreenReaderEnabled()
     ? SCREEN_READER_TOAST_DURATION_MS
     : TOAST_DURATION_MS;
 
-  const isCovered = useIsCoveredBySheet();
-
   useEffect(() => {
-    // A button under a sheet cannot be pressed, so its toast does not expire there.
-    if (!toast || (toast.action && isCovered)) return undefined;
+    if (!toast || toast.isPersistent) return undefined;
     const timeout = setTimeout(() => dispatch(toastDismissed()), durationMs);
     return () => clearTimeout(timeout);
-  }, [dispatch, durationMs, isCovered, toast]);
+  }, [dispatch, durationMs, toast]);
 
-  const action = toast?.action;
-  return (
-    <View style={styles.host}>
-      {toast && (
-        <Toast
-          message={toast.message}
-          action={
-            action && {
-              label: action.label,
-              onPress: () => dispatch(runToastCommand(action.command)),
-            }
-          }
-        />
-      )}
-    </View>
-  );
+  return !isHidden && <CurrentToast />;
 }
-
-const styles = StyleSheet.create({
-  host: {
-    position: "absolute",
-    left: spacing.lg,
-    right: spacing.lg,
-    bottom: spacing.md,
-    pointerEvents: "box-none",
-  },
-});

@@ -105,20 +105,54 @@ describe("a partner's change", () => {
     });
   });
 
-  test("offers Add again when it deletes an item with an unsent edit", async () => {
-    const { alex, runtime } = await renderJoinedList();
-    const milk = getItem(alex.runtime, "Milk");
-    await runAndRender(() => setOnline(false));
-    await runAndRender(() =>
-      runtime.reduxStore.dispatch(updateItem(milk, { note: "Whole" })),
-    );
-    await dispatchOnDevice(alex, deleteItem(milk));
+  describe("that deletes an item with an unsent edit", () => {
+    async function renderOverriddenEdit() {
+      const { alex, runtime } = await renderJoinedList("sam", [
+        { name: "Milk" },
+        { name: "Tea" },
+      ]);
+      const milk = getItem(alex.runtime, "Milk");
+      await runAndRender(() => setOnline(false));
+      await runAndRender(() =>
+        runtime.reduxStore.dispatch(updateItem(milk, { note: "Whole" })),
+      );
+      await dispatchOnDevice(alex, deleteItem(milk));
+      await runAndRender(() => setOnline(true));
+      return alex;
+    }
 
-    await runAndRender(() => setOnline(true));
-    expect(screen.getByText("Alex removed Milk")).toBeOnTheScreen();
-    await pressButton("Add again");
+    test("offers Add again, with the edit", async () => {
+      const alex = await renderOverriddenEdit();
 
-    expect(getItem(alex.runtime, "Milk").note).toBe("Whole");
+      await pressButton("Add again");
+
+      expect(getItem(alex.runtime, "Milk").note).toBe("Whole");
+    });
+
+    test("keeps the offer past a toast's usual duration", async () => {
+      await renderOverriddenEdit();
+
+      await advanceTime(2 * TOAST_DURATION_MS);
+
+      expect(screen.getByText("Alex removed Milk")).toBeOnTheScreen();
+    });
+
+    test("shows the offer again after a check-off's toast", async () => {
+      await renderOverriddenEdit();
+
+      await pressCheckbox("Tea");
+      await advanceTime(TOAST_DURATION_MS);
+
+      expect(screen.getByText("Alex removed Milk")).toBeOnTheScreen();
+    });
+
+    test("lets the user dismiss the offer", async () => {
+      await renderOverriddenEdit();
+
+      await pressButton("Dismiss");
+
+      expect(screen.queryByText("Alex removed Milk")).toBeNull();
+    });
   });
 });
 

@@ -24,9 +24,11 @@ export type ToastStep =
 export type ToastCommand =
   ToastStep | { type: "sequence"; commands: ToastCommand[] };
 
-type ToastContent = {
+export type ToastContent = {
   message: string;
   action?: { label: string; command: ToastCommand };
+  /** The only way to recover an edit: it has no timeout, and returns after another toast. */
+  isPersistent?: boolean;
 };
 
 type ToastState = { current: ToastContent | null; queue: ToastContent[] };
@@ -82,6 +84,7 @@ export const toastSlice = createSlice({
   initialState,
   reducers: {
     toastShown(state, { payload }: PayloadAction<ToastContent>) {
+      if (state.current?.isPersistent) state.queue.unshift(state.current);
       state.current = payload;
     },
     /** Waits behind every toast that has a button, so that a remote event never takes one away. */
@@ -130,7 +133,11 @@ export function createAddAgainToast(
   items: Item[],
 ): ToastContent {
   const command: ToastCommand = { type: "restoreItems", listId, items };
-  return { message, action: { label: "Add again", command } };
+  return {
+    message,
+    action: { label: "Add again", command },
+    isPersistent: true,
+  };
 }
 
 /** Offers to repeat on `item` a check-off that was lost with its deleted duplicate. */
@@ -145,5 +152,9 @@ export function createCheckOffToast(
     item,
     fields: { checked: true, checkedAt },
   };
-  return { message, action: { label: "Check off", command } };
+  return {
+    message,
+    action: { label: "Check off", command },
+    isPersistent: true,
+  };
 }

@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard } from "react-native";
 
 import { Button } from "@components/buttons/Button";
 import { EmptyState } from "@components/feedback/EmptyState";
+import { ListBody } from "@components/itemList/ListBody";
 import { ItemEditorSheet } from "@components/items/ItemEditorSheet";
 import { MoveItemSheet } from "@components/items/MoveItemSheet";
 import { ScreenFrame } from "@components/layout/ScreenFrame";
@@ -11,7 +12,6 @@ import { DeleteListSheet } from "@components/lists/DeleteListSheet";
 import { LeaveListSheet } from "@components/lists/LeaveListSheet";
 import { ListEditorSheet } from "@components/lists/ListEditorSheet";
 import { StorageBanner } from "@components/notices/StorageBanner";
-import { ToastHost } from "@components/notices/ToastHost";
 import { AddBar } from "@components/addBar/AddBar";
 import { SessionBanner } from "@components/sharing/SessionBanner";
 import type { Item } from "@domain/items/types";
@@ -41,6 +41,7 @@ export function OpenList({ list }: { list: ShoppingList }): ReactElement {
   const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const [lastAddedItem, setLastAddedItem] = useState<Item>();
+  const [isListCovered, setIsListCovered] = useState(false);
   const progress = getListProgress(list);
   const isEmpty = progress.totalCount === 0;
   const isAwaitingItems = list.role === "participant" && list.cursor === null;
@@ -100,7 +101,7 @@ export function OpenList({ list }: { list: ShoppingList }): ReactElement {
       />
       <StorageBanner />
       {list.isShared && <SessionBanner />}
-      <View style={styles.body}>
+      <ListBody isCovered={isListCovered}>
         {isEmpty ? (
           <EmptyState
             {...(isAwaitingItems ? AWAITING_ITEMS_TEXT : EMPTY_LIST_TEXT)}
@@ -121,17 +122,13 @@ export function OpenList({ list }: { list: ShoppingList }): ReactElement {
             onMoveItem={showMoveSheet}
           />
         )}
-        <ToastHost />
-      </View>
+      </ListBody>
       <AddBar
         listId={list.header.id}
         autoFocus={isEmpty && !isAwaitingItems}
+        onCoverChange={setIsListCovered}
         onItemAdded={setLastAddedItem}
       />
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  body: { flex: 1, overflow: "hidden" },
-});

@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard } from "react-native";
 
 import { AddBar } from "@components/addBar/AddBar";
 import { EmptyState } from "@components/feedback/EmptyState";
+import { ListBody } from "@components/itemList/ListBody";
 import { ItemEditorSheet } from "@components/items/ItemEditorSheet";
 import { MoveItemSheet } from "@components/items/MoveItemSheet";
 import { BackInterceptor } from "@components/layout/BackInterceptor";
 import { ScreenFrame } from "@components/layout/ScreenFrame";
 import { StorageBanner } from "@components/notices/StorageBanner";
-import { ToastHost } from "@components/notices/ToastHost";
 import { SessionBanner } from "@components/sharing/SessionBanner";
 import type { Item } from "@domain/items/types";
 import type { ShoppingList } from "@domain/lists/types";
@@ -46,6 +46,7 @@ export function OpenTrip({
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const [isAdding, setIsAdding] = useState(false);
   const [lastAddedItem, setLastAddedItem] = useState<Item>();
+  const [isListCovered, setIsListCovered] = useState(false);
   usePartnerAdditionToast(list);
 
   // A deleted store's items are in "No store", so its trip continues as that group's.
@@ -100,7 +101,7 @@ export function OpenTrip({
       />
       <StorageBanner />
       {list.isShared && <SessionBanner />}
-      <View style={styles.body}>
+      <ListBody isCovered={isListCovered}>
         {items.length === 0 ? (
           <EmptyState
             title="Nothing to buy here"
@@ -116,13 +117,13 @@ export function OpenTrip({
             onMoveItem={(item) => showItemSheet("move", item)}
           />
         )}
-        <ToastHost />
-      </View>
+      </ListBody>
       {isAdding ? (
         <AddBar
           listId={listId}
           initialStoreId={store?.id}
           autoFocus
+          onCoverChange={setIsListCovered}
           onItemAdded={handleItemAdded}
         />
       ) : (
@@ -136,7 +137,3 @@ export function OpenTrip({
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  body: { flex: 1, overflow: "hidden" },
-});
