@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { View } from "react-native";
 
 import { getAccessibilityActionProps } from "@components/buttons/accessibilityActions";
@@ -34,7 +34,10 @@ export function ListRow({
   onOpenSheet,
 }: ListRowProps): ReactElement | null {
   const styles = useStyles(themedStyles);
-  const list = useAppSelector((state) => selectList(state, listId));
+  // Deferred, because most edits happen while an open list covers this row.
+  const list = useDeferredValue(
+    useAppSelector((state) => selectList(state, listId)),
+  );
   if (!list) return null;
 
   const { openCount, totalCount, doneFraction } = getListProgress(list);
