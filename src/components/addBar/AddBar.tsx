@@ -9,7 +9,6 @@ import { createThemedStyles, useStyles } from "@hooks/useStyles";
 
 import { IconButton } from "../buttons/IconButton";
 import { FieldError } from "../forms/FieldError";
-
 import { useStoreSelection } from "../stores/useStoreSelection";
 import { AddField } from "./AddField";
 import { BuyAgainStrip } from "./BuyAgainStrip";
