@@ -7,7 +7,7 @@ import { parseItemText } from "./parseItemText";
 import { parseListText } from "./parseListText";
 import type { PastedItem, PreviewChoices, PreviewRow } from "./types";
 
-export const STORE_LIMIT_MESSAGE = `You can keep up to ${MAX_STORE_COUNT} stores. Untick this one to add its items without a store.`;
+export const STORE_LIMIT_MESSAGE = `You can keep up to ${MAX_STORE_COUNT} stores. Uncheck this one to add its items without a store.`;
 const ITEM_STORE_LIMIT_MESSAGE = "There's no room for its store.";
 
 export type PreviewOptions = {
