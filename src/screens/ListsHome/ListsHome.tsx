@@ -119,7 +119,6 @@ export function ListsHome({
             data={listIds}
             keyExtractor={(listId) => listId}
             renderItem={renderList}
-
             contentContainerStyle={styles.rows}
           />
         )}

@@ -41,6 +41,10 @@ export function listSteps(command: ToastCommand): ToastStep[] {
     : [command];
 }
 
+function listToasts({ current, queue }: ToastState): ToastContent[] {
+  return current ? [current, ...queue] : [];
+}
+
 function showNextToast([current, ...queue]: ToastContent[]): ToastState {
   return { current: current ?? null, queue };
 }
@@ -52,8 +56,7 @@ function removeToastsOfList(
   isObsolete: (step: ListStep) => boolean = () => true,
 ): ToastState | undefined {
   // `original` avoids creating a draft for each item of a large command.
-  const { current, queue } = original(draft) ?? draft;
-  const toasts = current ? [current, ...queue] : [];
+  const toasts = listToasts(original(draft) ?? draft);
   const hasObsoleteStep = ({ action }: ToastContent): boolean =>
     (action ? listSteps(action.command) : []).some(
       (step) => "listId" in step && step.listId === listId && isObsolete(step),
@@ -88,16 +91,11 @@ export const toastSlice = createSlice({
       state.current = payload;
     },
     /** Waits behind every toast that has a button, so that a remote event never takes one away. */
-    toastQueued: (
-      { current, queue },
-      { payload }: PayloadAction<ToastContent>,
-    ) => {
-      const toasts = current ? [current, ...queue] : [];
-      return showNextToast([
-        ...toasts.filter((toast) => toast.action),
+    toastQueued: (state, { payload }: PayloadAction<ToastContent>) =>
+      showNextToast([
+        ...listToasts(state).filter((toast) => toast.action),
         payload,
-      ]);
-    },
+      ]),
     toastDismissed: ({ queue }) => showNextToast(queue),
   },
   extraReducers: (builder) =>

@@ -16,7 +16,7 @@ import { getItem, getList } from "@test/startRuntime";
 
 import { DOWNLOAD_TIMEOUT_MS } from "./replicaSync";
 
-async function restartBriefly(phone: Device, dayCount: number) {
+async function restartWithinDownloadTimeout(phone: Device, dayCount: number) {
   await runICloudSyncs();
   jest.setSystemTime(Date.now() + dayCount * millisecondsInDay);
   await phone.restartApp();
@@ -25,7 +25,7 @@ async function restartBriefly(phone: Device, dayCount: number) {
 
 /** Restarts `phone`, and keeps it running until it trusts its iCloud cache. */
 async function restartAfterDays(phone: Device, dayCount: number) {
-  await restartBriefly(phone, dayCount);
+  await restartWithinDownloadTimeout(phone, dayCount);
   jest.setSystemTime(Date.now() + DOWNLOAD_TIMEOUT_MS);
   phone.syncStore.emitEvent("valuesChanged");
   await runICloudSyncs();
@@ -166,14 +166,18 @@ describe("a replica with an edit that no other phone has", () => {
   });
 });
 
+async function publishTeaAfter80Days(phone: Device, listId: string) {
+  jest.setSystemTime(Date.now() + 80 * millisecondsInDay);
+  phone.dispatch(addItem(listId, { name: "Tea" }));
+  await runICloudSyncs();
+  phone.runtime.stop();
+}
+
 test("an offline phone does not remove a replica that only its own cache shows as idle", async () => {
   const { alex, secondPhone, listId } = await startTwoPhones();
   alex.setOnline(false);
   alex.runtime.stop();
-  jest.setSystemTime(Date.now() + 80 * millisecondsInDay);
-  secondPhone.dispatch(addItem(listId, { name: "Tea" }));
-  await runICloudSyncs();
-  secondPhone.runtime.stop();
+  await publishTeaAfter80Days(secondPhone, listId);
   await restartAfterDays(alex, 11);
 
   alex.setOnline(true);
@@ -186,11 +190,8 @@ test("a phone that iCloud has not reached yet does not remove a replica that its
   const { alex, secondPhone, listId } = await startTwoPhones();
   alex.syncStore.setConnected(false);
   alex.runtime.stop();
-  jest.setSystemTime(Date.now() + 80 * millisecondsInDay);
-  secondPhone.dispatch(addItem(listId, { name: "Tea" }));
-  await runICloudSyncs();
-  secondPhone.runtime.stop();
-  await restartBriefly(alex, 11);
+  await publishTeaAfter80Days(secondPhone, listId);
+  await restartWithinDownloadTimeout(alex, 11);
 
   alex.syncStore.setConnected(true);
   await runICloudSyncs();
@@ -202,9 +203,9 @@ test("a tombstone outlives 180 days while an idle replica holds its item", async
   const { alex, secondPhone } = await startTwoPhones();
   secondPhone.runtime.stop();
   deleteMilk(alex);
-  await restartBriefly(alex, 181);
+  await restartWithinDownloadTimeout(alex, 181);
 
-  await restartBriefly(alex, 1);
+  await restartWithinDownloadTimeout(alex, 1);
 
   expect(readItemNames(alex)).toEqual([]);
 });
